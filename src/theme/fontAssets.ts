@@ -1,0 +1,14 @@
+// The packages' index modules would bundle every weight and icon set.
+import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
+import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
+import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
+import Ionicons from "@expo/vector-icons/Ionicons";
+
+import { FONT_FAMILY } from "./textStyles";
+
+export const FONT_ASSETS = {
+  [FONT_FAMILY.regular]: Inter_400Regular,
+  [FONT_FAMILY.semibold]: Inter_600SemiBold,
+  [FONT_FAMILY.bold]: Inter_700Bold,
+  ...Ionicons.font,
+};
