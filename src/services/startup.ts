@@ -1,0 +1,83 @@
+import type { ContentBundle } from "../types/content";
+import type { SqlConnection, StorageFault } from "../types/database";
+import type {
+  Bookmark,
+  NoteDraft,
+  NoteSummary,
+  Preferences,
+  SessionsByPageId,
+} from "../types/userData";
+import { selectBookmarks } from "./bookmarkRecords";
+import { selectContent } from "./contentRecords";
+import { seedContent, selectSeededVersion } from "./contentSeed";
+import { createDatabase, type Database, selectRow } from "./database";
+import { migrateSchema, SCHEMA_VERSION } from "./migrations";
+import { selectDrafts, selectNoteSummaries } from "./noteRecords";
+import { selectPreferences } from "./preferenceRecords";
+import { deleteEndedSessions, selectSessions } from "./sessionRecords";
+
+export interface StoredData {
+  content: ContentBundle;
+  preferences: Preferences;
+  sessions: SessionsByPageId;
+  bookmarks: Bookmark[];
+  noteSummaries: NoteSummary[];
+  drafts: NoteDraft[];
+}
+
+export type StartupResult = { database: Database; data: StoredData } | { fault: StorageFault };
+
+/** SQLite's messages for SQLITE_CORRUPT and SQLITE_NOTADB. */
+const CORRUPTION_MESSAGE = /database disk image is malformed|malformed database|not a database/;
+
+async function selectStoredData(connection: SqlConnection): Promise<StoredData> {
+  return {
+    content: await selectContent(connection),
+    preferences: await selectPreferences(connection),
+    sessions: await selectSessions(connection),
+    bookmarks: await selectBookmarks(connection),
+    noteSummaries: await selectNoteSummaries(connection),
+    drafts: await selectDrafts(connection),
+  };
+}
+
+/** Writes nothing until the schema version and the file's integrity have been checked. */
+async function prepareDatabase(
+  connection: SqlConnection,
+  content: ContentBundle,
+): Promise<StartupResult> {
+  await connection.execAsync("PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON");
+
+  const schema = await selectRow<{ user_version: number }>(connection, "PRAGMA user_version");
+  if (schema.user_version > SCHEMA_VERSION) return { fault: "newerSchema" };
+
+  const integrity = await selectRow<{ quick_check: string }>(connection, "PRAGMA quick_check");
+  if (integrity.quick_check !== "ok") return { fault: "corrupt" };
+
+  const database = createDatabase(connection);
+  await migrateSchema(database, schema.user_version);
+  if ((await database.read(selectSeededVersion)) !== content.version) {
+    await database.transact((transaction) => seedContent(transaction, content));
+  }
+  await database.transact((transaction) => deleteEndedSessions(transaction, Date.now()));
+  return { database, data: await database.read(selectStoredData) };
+}
+
+function classifyError(error: unknown): StartupResult {
+  return { fault: CORRUPTION_MESSAGE.test(String(error)) ? "corrupt" : "unavailable" };
+}
+
+/** Opens, migrates, seeds, expires sessions and loads. A fault leaves the connection closed. */
+export async function startDatabase(
+  openConnection: () => Promise<SqlConnection>,
+  content: ContentBundle,
+): Promise<StartupResult> {
+  try {
+    const connection = await openConnection();
+    const result = await prepareDatabase(connection, content).catch(classifyError);
+    if ("fault" in result) await connection.closeAsync();
+    return result;
+  } catch (error) {
+    return classifyError(error);
+  }
+}

@@ -1,0 +1,97 @@
+import { randomUUID } from "expo-crypto";
+import { createStore, type StoreApi } from "zustand";
+
+import { writeSession } from "../services/sessionRecords";
+import type { SessionsByPageId } from "../types/userData";
+import {
+  applyTick,
+  createSession,
+  isSamePatientPromptDue,
+  removeExpiredSessions,
+  replaceSession,
+} from "../utils/sessionRules";
+import type { PendingWrite, PendingWriteStore } from "./pendingWriteStore";
+
+export interface ChecklistState {
+  sessions: SessionsByPageId;
+  toggleTick(pageId: string, promptId: string): void;
+  clearSession(pageId: string): void;
+  clearAllSessions(): void;
+  expireSessions(): void;
+  /** Expires old sessions, and raises "Same patient?" if the session of `pageId` has been idle. */
+  resumeSession(pageId: string): void;
+  /** Answers "Same patient?" with yes, which counts as touching the session. */
+  confirmSession(pageId: string): void;
+}
+
+export type ChecklistStore = StoreApi<ChecklistState>;
+
+export function createChecklistStore(
+  initialSessions: SessionsByPageId,
+  pendingWrites: PendingWriteStore,
+): ChecklistStore {
+  return createStore<ChecklistState>((set, get) => {
+    const getLiveSessions = (): SessionsByPageId =>
+      removeExpiredSessions(get().sessions, Date.now());
+
+    /** Shows `sessions` at once, then writes those that changed in one transaction. */
+    function saveSessions(sessions: SessionsByPageId): void {
+      const previous = get().sessions;
+      const writes = Object.keys({ ...previous, ...sessions })
+        .filter((pageId) => previous[pageId] !== sessions[pageId])
+        .map(
+          (pageId): PendingWrite => ({
+            key: `session:${pageId}`,
+            subject: "ticks",
+            run: (connection) => writeSession(connection, pageId, sessions[pageId]),
+          }),
+        );
+      if (writes.length === 0) return;
+      set({ sessions });
+      pendingWrites.getState().submit(...writes);
+    }
+
+    return {
+      sessions: initialSessions,
+
+      toggleTick(pageId, promptId) {
+        // Read before expiry, so that the row ends opposite to what the user saw.
+        const wasTicked = get().sessions[pageId]?.tickedIds.includes(promptId) ?? false;
+        const now = Date.now();
+        const sessions = getLiveSessions();
+        const session = sessions[pageId] ?? createSession(randomUUID(), now);
+        saveSessions(
+          replaceSession(sessions, pageId, applyTick(session, promptId, !wasTicked, now)),
+        );
+      },
+
+      clearSession: (pageId) => saveSessions(replaceSession(get().sessions, pageId, undefined)),
+
+      clearAllSessions: () => saveSessions({}),
+
+      expireSessions: () => saveSessions(getLiveSessions()),
+
+      resumeSession(pageId) {
+        get().expireSessions();
+        const { sessions } = get();
+        const session = sessions[pageId];
+        if (!session || !isSamePatientPromptDue(session, Date.now())) return;
+        // Viewing writes nothing. The flag is stored with the next tick, which resets the idle time.
+        set({
+          sessions: replaceSession(sessions, pageId, { ...session, needsConfirmation: true }),
+        });
+      },
+
+      confirmSession(pageId) {
+        const sessions = getLiveSessions();
+        const session = sessions[pageId];
+        const confirmedSession = session && {
+          ...session,
+          lastTouchedAt: Date.now(),
+          needsConfirmation: false,
+        };
+        saveSessions(replaceSession(sessions, pageId, confirmedSession));
+      },
+    };
+  });
+}
