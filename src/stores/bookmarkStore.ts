@@ -7,7 +7,7 @@ import type { PendingWriteStore } from "./pendingWriteStore";
 import type { SnackbarMessage, SnackbarStore } from "./snackbarStore";
 
 export interface BookmarkState {
-  bookmarks: readonly Bookmark[];
+  bookmarks: Bookmark[];
   addBookmark(pageId: string): void;
   deleteBookmark(pageId: string, undoTimeoutMs?: number): void;
   /** Does nothing if the bookmark was deleted while it was being dragged. */
@@ -17,7 +17,7 @@ export interface BookmarkState {
 export type BookmarkStore = StoreApi<BookmarkState>;
 
 export function createBookmarkStore(
-  initialBookmarks: readonly Bookmark[],
+  initialBookmarks: Bookmark[],
   pendingWrites: PendingWriteStore,
   snackbar: SnackbarStore,
 ): BookmarkStore {
@@ -29,7 +29,7 @@ export function createBookmarkStore(
     const getOtherBookmarks = (pageId: string): Bookmark[] =>
       get().bookmarks.filter((bookmark) => bookmark.pageId !== pageId);
 
-    function saveBookmarks(bookmarks: readonly Bookmark[]): void {
+    function saveBookmarks(bookmarks: Bookmark[]): void {
       set({ bookmarks });
       pendingWrites.getState().submit({
         key: "bookmarks",

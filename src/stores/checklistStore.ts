@@ -39,13 +39,11 @@ export function createChecklistStore(
       const previous = get().sessions;
       const writes = Object.keys({ ...previous, ...sessions })
         .filter((pageId) => previous[pageId] !== sessions[pageId])
-        .map(
-          (pageId): PendingWrite => ({
-            key: `session:${pageId}`,
-            subject: "ticks",
-            run: (connection) => writeSession(connection, pageId, sessions[pageId]),
-          }),
-        );
+        .map((pageId): PendingWrite => ({
+          key: `session:${pageId}`,
+          subject: "ticks",
+          run: (connection) => writeSession(connection, pageId, sessions[pageId]),
+        }));
       if (writes.length === 0) return;
       set({ sessions });
       pendingWrites.getState().submit(...writes);

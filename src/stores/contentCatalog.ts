@@ -4,6 +4,8 @@ import type { ContentBundle, Page, PageKind } from "../types/content";
 export interface ContentCatalog extends Omit<ContentBundle, "pages"> {
   /** Returns undefined for an id that a content update removed. */
   findPage(pageId: string): Page | undefined;
+  /** Throws for an unknown id. */
+  getPage(pageId: string): Page;
   getPages(kind: PageKind): Page[];
 }
 
@@ -18,6 +20,11 @@ export function createContentCatalog({ pages, ...content }: ContentBundle): Cont
   return {
     ...content,
     findPage: (pageId) => pagesById.get(pageId),
+    getPage(pageId) {
+      const page = pagesById.get(pageId);
+      if (!page) throw new Error(`No page has pageId "${pageId}"`);
+      return page;
+    },
     getPages: (kind) => resolvedPages.filter((page) => page.kind === kind),
   };
 }

@@ -1,5 +1,7 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
+import type { Section } from "./content";
+
 export type TabRoutes = {
   Cases: undefined;
   Exam: undefined;
@@ -11,7 +13,7 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: undefined;
   Page: { pageId: string };
-  TemplateReader: { title: string; lines: string[] };
+  TemplateReader: { title: string; section: Section };
   Protocols: undefined;
   Saved: undefined;
   /** `noteId` opens a saved note or a draft. Without it the note is new, linked to `pageId`. */

@@ -1,17 +1,34 @@
-import type { PageDefinition, Prompt, Section } from "../types/content";
+import type { Page, PageDefinition, Prompt, Section } from "../types/content";
 
 export interface Progress {
   tickedCount: number;
   totalCount: number;
 }
 
-/** Returns the sections that show while `pathwayId` is selected. */
-export function getPathwaySections(page: PageDefinition, pathwayId: string | undefined): Section[] {
+/** A page as it shows for one pathway. */
+export interface Checklist {
+  page: Page;
+  /** Every section on screen, of any style. */
+  pageSections: Section[];
+  /** The sections that can be ticked. */
+  sections: Section[];
+  layout: "rows" | "steps" | "criteria";
+}
+
+function getPathwaySections(page: PageDefinition, pathwayId: string | undefined): Section[] {
   return page.sections.filter(({ pathway }) => pathway === undefined || pathway === pathwayId);
 }
 
-export function getChecklistSections(sections: readonly Section[]): Section[] {
+function getChecklistSections(sections: readonly Section[]): Section[] {
   return sections.filter((section) => section.style === "checklist");
+}
+
+export function createChecklist(page: Page, pathwayId: string | undefined): Checklist {
+  const pageSections = getPathwaySections(page, pathwayId);
+  const sections = getChecklistSections(pageSections);
+  const layout = sections[0]?.layout;
+  const isRows = layout !== "steps" && layout !== "criteria";
+  return { page, pageSections, sections, layout: isRows ? "rows" : layout };
 }
 
 export function getChecklistPrompts(sections: readonly Section[]): Prompt[] {
@@ -49,7 +66,10 @@ export function countPageProgress(page: PageDefinition, tickedIds: readonly stri
   return countProgress(sections, tickedIds);
 }
 
-export function sumTickedPoints(sections: readonly Section[], tickedIds: readonly string[]): number {
+export function sumTickedPoints(
+  sections: readonly Section[],
+  tickedIds: readonly string[],
+): number {
   return getChecklistPrompts(sections)
     .filter((prompt) => tickedIds.includes(prompt.id))
     .reduce((total, prompt) => total + (prompt.points ?? 0), 0);

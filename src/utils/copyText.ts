@@ -13,3 +13,7 @@ export function formatUntickedText(
   });
   return [`${pageTitle} - still to check or record (not findings)`, ...blocks].join("\n\n");
 }
+
+export function formatTemplateText(section: Section): string {
+  return section.prompts.map((prompt) => prompt.text).join("\n");
+}

@@ -1,0 +1,19 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
+import type { ComponentProps, ReactElement } from "react";
+
+import { useTheme } from "../../hooks/useTheme";
+import type { ColorToken } from "../../theme/palettes";
+
+export type IconName = ComponentProps<typeof Ionicons>["name"];
+
+interface IconProps {
+  name: IconName;
+  color?: ColorToken;
+  size?: number;
+}
+
+/** Decorative: the control or text beside it carries the accessible name. */
+export function Icon({ name, color = "text", size = 20 }: IconProps): ReactElement {
+  const { palette } = useTheme();
+  return <Ionicons aria-hidden name={name} size={size} color={palette[color]} />;
+}

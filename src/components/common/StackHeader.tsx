@@ -1,0 +1,46 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { SPACE, TARGET_SIZE } from "../../theme/metrics";
+import { IconButton } from "./IconButton";
+import { ThemedText } from "./ThemedText";
+
+interface StackHeaderProps {
+  /** Omitted where the screen shows its title in the body. */
+  title?: string;
+  actions?: ReactNode;
+}
+
+export function StackHeader({ title, actions }: StackHeaderProps): ReactElement {
+  const navigation = useNavigation();
+
+  function handleBack(): void {
+    // The second press of a double tap arrives after this screen has lost focus.
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return (
+    <View style={styles.header}>
+      <IconButton label="Back" icon="chevron-back" onPress={handleBack} />
+      <View style={styles.title}>
+        {title && (
+          <ThemedText role="heading" variant="title" maxScale={1.3}>
+            {title}
+          </ThemedText>
+        )}
+      </View>
+      {actions}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    minHeight: TARGET_SIZE.row,
+    padding: SPACE.xs,
+  },
+  title: { flex: 1 },
+});

@@ -1,0 +1,50 @@
+import { StatusBar } from "expo-status-bar";
+import { setBackgroundColorAsync } from "expo-system-ui";
+import { type ReactElement, type ReactNode, useEffect, useMemo } from "react";
+import { Appearance, useColorScheme, useWindowDimensions } from "react-native";
+
+import { type Theme, ThemeContext } from "../../hooks/useTheme";
+import { NARROW_WIDTH, SHORT_HEIGHT } from "../../theme/metrics";
+import { PALETTES } from "../../theme/palettes";
+import { MAX_TEXT_SCALE } from "../../theme/textStyles";
+import type { ThemeChoice } from "../../types/userData";
+
+interface ThemeProviderProps {
+  choice: ThemeChoice;
+  appTextScale: number;
+  children: ReactNode;
+}
+
+export function ThemeProvider({
+  choice,
+  appTextScale,
+  children,
+}: ThemeProviderProps): ReactElement {
+  const deviceScheme = useColorScheme() === "light" ? "light" : "dark";
+  const { width, height, fontScale } = useWindowDimensions();
+
+  const scheme = choice === "system" ? deviceScheme : choice;
+  const textScale = Math.min(appTextScale * fontScale, MAX_TEXT_SCALE);
+  const isNarrow = width / textScale < NARROW_WIDTH;
+  const isShort = height / textScale < SHORT_HEIGHT;
+  const theme = useMemo<Theme>(
+    () => ({ scheme, palette: PALETTES[scheme], textScale, isNarrow, isShort }),
+    [scheme, textScale, isNarrow, isShort],
+  );
+
+  // The keyboard and the system bars follow this override. react-native-web has no such method.
+  useEffect(() => {
+    Appearance.setColorScheme?.(choice === "system" ? "unspecified" : choice);
+  }, [choice]);
+
+  useEffect(() => {
+    void setBackgroundColorAsync(PALETTES[scheme].background);
+  }, [scheme]);
+
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar style={scheme === "dark" ? "light" : "dark"} />
+      {children}
+    </ThemeContext>
+  );
+}
