@@ -1,0 +1,32 @@
+import type { ReactElement } from "react";
+
+import { RowContent } from "../common/RowContent";
+import { RowGroup } from "../common/RowGroup";
+
+export const APP_NAME = "Paramedic Case Card";
+export const APP_PURPOSE = "A memory aid for what to ask, examine and record.";
+
+export function Disclaimer(): ReactElement {
+  return (
+    <RowGroup>
+      <RowContent
+        icon="alert-circle"
+        hue="amber"
+        title="Not a clinical guideline"
+        subtitle="It is only a documentation aid. It does not assess, diagnose, triage or recommend treatment."
+      />
+      <RowContent
+        icon="shield-checkmark"
+        hue="blue"
+        title="Service guidance comes first"
+        subtitle="It is not endorsed by any ambulance service. It does not replace service guidance, which always takes precedence."
+      />
+      <RowContent
+        icon="location"
+        hue="teal"
+        title="Verify before you rely on it"
+        subtitle="The content is general reference, written with South Australian practice in mind. It may be incomplete or out of date. Verify it, and apply your own judgement within your scope of practice."
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useTheme } from "../../hooks/useTheme";
+import { SPACE, TARGET_SIZE } from "../../theme/metrics";
+import { ThemedText } from "../common/ThemedText";
+
+interface ValueRowProps {
+  label: string;
+  value: string;
+}
+
+export function ValueRow({ label, value }: ValueRowProps): ReactElement {
+  const { isNarrow } = useTheme();
+
+  return (
+    <View accessible style={[styles.row, !isNarrow && styles.sideBySide]}>
+      <ThemedText style={!isNarrow && styles.label}>{label}</ThemedText>
+      <ThemedText variant="strong">{value}</ThemedText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: TARGET_SIZE.row, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+  sideBySide: { flexDirection: "row", alignItems: "center", gap: SPACE.md },
+  label: { flex: 1 },
+});

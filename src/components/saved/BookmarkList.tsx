@@ -1,0 +1,82 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import DraggableFlatList, { type RenderItemParams } from "react-native-draggable-flatlist";
+
+import type { Page } from "../../types/content";
+import type { Bookmark } from "../../types/userData";
+import { RowCell } from "../common/RowGroup";
+import { SCREEN_PADDING } from "../common/Screen";
+import type { RowAction } from "./accessibilityActions";
+import { BookmarkRow } from "./BookmarkRow";
+import { SwipeToDelete } from "./SwipeToDelete";
+
+/** Vertical travel, in dp, before a drag takes the touch from the row's swipe. */
+const DRAG_ACTIVATION_DISTANCE = 20;
+
+interface BookmarkListProps {
+  bookmarks: Bookmark[];
+  findPage(pageId: string): Page | undefined;
+  onOpen(pageId: string): void;
+  onMove(pageId: string, toIndex: number): void;
+  onDelete(pageId: string): void;
+  onScreenReaderDelete(pageId: string): void;
+}
+
+export function BookmarkList({
+  bookmarks,
+  findPage,
+  onOpen,
+  onMove,
+  onDelete,
+  onScreenReaderDelete,
+}: BookmarkListProps): ReactElement {
+  function renderBookmark({ item, isActive, drag }: RenderItemParams<Bookmark>): ReactElement {
+    const { pageId } = item;
+    const index = bookmarks.indexOf(item);
+    const isFirst = index === 0;
+    const isLast = index === bookmarks.length - 1;
+
+    const actions: RowAction[] = [];
+    if (!isFirst) {
+      actions.push({ name: "moveUp", label: "Move up", run: () => onMove(pageId, index - 1) });
+    }
+    if (!isLast) {
+      actions.push({ name: "moveDown", label: "Move down", run: () => onMove(pageId, index + 1) });
+    }
+    actions.push({ name: "delete", label: "Delete", run: () => onScreenReaderDelete(pageId) });
+
+    return (
+      <RowCell isFirst={isFirst} isLast={isLast} isLifted={isActive}>
+        <SwipeToDelete onDelete={() => onDelete(pageId)}>
+          <BookmarkRow
+            page={findPage(pageId)}
+            actions={actions}
+            onOpen={() => onOpen(pageId)}
+            onDelete={() => onDelete(pageId)}
+            onDragStart={drag}
+          />
+        </SwipeToDelete>
+      </RowCell>
+    );
+  }
+
+  return (
+    <DraggableFlatList
+      data={bookmarks}
+      keyExtractor={(bookmark) => bookmark.id}
+      renderItem={renderBookmark}
+      activationDistance={DRAG_ACTIVATION_DISTANCE}
+      onDragEnd={({ data, from, to }) => {
+        const movedBookmark = data[to];
+        if (movedBookmark && from !== to) onMove(movedBookmark.pageId, to);
+      }}
+      containerStyle={styles.list}
+      style={styles.list}
+      contentContainerStyle={SCREEN_PADDING}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+});

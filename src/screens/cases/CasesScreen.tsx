@@ -1,0 +1,40 @@
+import { type ReactElement, useMemo } from "react";
+
+import { ScreenScroll } from "../../components/common/Screen";
+import { TabHeader } from "../../components/common/TabHeader";
+import { TitledGroup } from "../../components/common/TitledGroup";
+import { useAppStores } from "../../hooks/useAppStores";
+import { groupByCategory } from "../../utils/pageGroups";
+import { DraftList } from "../shared/DraftList";
+import { PageList } from "../shared/PageList";
+import { PageSearch } from "../shared/PageSearch";
+import { ScreenFrame } from "../shared/ScreenFrame";
+import { InProgressList } from "./InProgressList";
+import { NewJobButton } from "./NewJobButton";
+
+export function CasesScreen(): ReactElement {
+  const { content } = useAppStores();
+  const cases = useMemo(() => content.getPages("case"), [content]);
+
+  return (
+    <ScreenFrame isAboveTabBar header={<TabHeader title="Cases" action={<NewJobButton />} />}>
+      <PageSearch label="Search complaints" pages={cases}>
+        <ScreenScroll>
+          <DraftList />
+          <InProgressList />
+          {groupByCategory(cases, content.categories).map(({ title, category, pages }) => (
+            <TitledGroup
+              key={title}
+              title={title}
+              icon={category?.icon}
+              hue={category?.hue}
+              count={pages.length}
+            >
+              <PageList pages={pages} hasIcons={false} />
+            </TitledGroup>
+          ))}
+        </ScreenScroll>
+      </PageSearch>
+    </ScreenFrame>
+  );
+}

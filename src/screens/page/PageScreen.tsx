@@ -1,0 +1,92 @@
+import { type ReactElement, useMemo, useState } from "react";
+import { View } from "react-native";
+
+import { PinnedArea } from "../../components/common/PinnedArea";
+import { ScreenScroll } from "../../components/common/Screen";
+import { SegmentedControl } from "../../components/common/SegmentedControl";
+import { useAppStores } from "../../hooks/useAppStores";
+import { useHiddenPrompts } from "../../hooks/useHiddenPrompts";
+import { useSectionScroll } from "../../hooks/useSectionScroll";
+import { useSessionResume } from "../../hooks/useSessionResume";
+import { useTheme } from "../../hooks/useTheme";
+import type { StackScreenProps } from "../../types/routes";
+import { createChecklist, getStartedPathwayIds } from "../../utils/checklistProgress";
+import { ScreenFrame } from "../shared/ScreenFrame";
+import { ScreenWakeLock } from "../shared/ScreenWakeLock";
+import { ChecklistActions } from "./ChecklistActions";
+import { ChecklistSummary } from "./ChecklistSummary";
+import { PageFooter } from "./PageFooter";
+import { PageHeader } from "./PageHeader";
+import { PageSection } from "./PageSection";
+import { PageTitle } from "./PageTitle";
+import { SamePatientPrompt } from "./SamePatientPrompt";
+
+/** The frame of every content page. What it shows follows from the page's sections. */
+export function PageScreen({ route }: StackScreenProps<"Page">): ReactElement {
+  const { content, checklists } = useAppStores();
+  const { isShort, isNarrow } = useTheme();
+  const page = content.getPage(route.params.pageId);
+
+  const [pathwayId, setPathwayId] = useState(() => {
+    const tickedIds = checklists.getState().sessions[page.id]?.tickedIds ?? [];
+    return getStartedPathwayIds(page, tickedIds)[0] ?? page.pathways?.[0]?.id;
+  });
+  const checklist = useMemo(() => createChecklist(page, pathwayId), [page, pathwayId]);
+  const { hiddenIds, toggleHidden } = useHiddenPrompts(page.id);
+  const { scrollRef, ...scroll } = useSectionScroll(checklist.sections.map(({ id }) => id));
+  useSessionResume(page.id, scroll.scrollToTop);
+
+  function handleSelectPathway(id: string): void {
+    setPathwayId(id);
+    scroll.scrollToTop();
+  }
+
+  const hasChecklist = checklist.sections.length > 0;
+  const isCompact = isShort || isNarrow;
+  const hasTitleInBody = isCompact || page.kind === "sign";
+  const summary = hasChecklist && (
+    <View>
+      {page.pathways && (
+        <SegmentedControl
+          label="Pathway"
+          segments={page.pathways.map(({ id, label }) => ({ value: id, label }))}
+          selectedValue={pathwayId}
+          onSelect={handleSelectPathway}
+        />
+      )}
+      <ChecklistSummary
+        checklist={checklist}
+        isHidingTicked={hiddenIds !== undefined}
+        currentSectionId={scroll.currentSectionId}
+        onToggleHidden={toggleHidden}
+        onJump={scroll.scrollToSection}
+      />
+    </View>
+  );
+
+  return (
+    <ScreenFrame
+      header={<PageHeader page={page} hasTitle={!hasTitleInBody} />}
+      footer={hasChecklist && <ChecklistActions checklist={checklist} />}
+    >
+      <ScreenWakeLock />
+      {summary && !isCompact && <PinnedArea hasDivider>{summary}</PinnedArea>}
+      <ScreenScroll ref={scrollRef} onScroll={scroll.handleScroll} scrollEventThrottle={32}>
+        {hasTitleInBody && <PageTitle page={page} />}
+        <SamePatientPrompt page={page} />
+        {isCompact && summary}
+        {checklist.pageSections.map((section) => (
+          <View
+            key={section.id}
+            onLayout={({ nativeEvent }) =>
+              scroll.setSectionOffset(section.id, nativeEvent.layout.y)
+            }
+          >
+            <PageSection section={section} checklist={checklist} hiddenIds={hiddenIds} />
+          </View>
+        ))}
+        <PageFooter page={page} />
+      </ScreenScroll>
+    </ScreenFrame>
+  );
+}

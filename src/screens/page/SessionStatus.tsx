@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { ThemedText } from "../../components/common/ThemedText";
+import { useNow } from "../../hooks/useNow";
+import { useSession } from "../../hooks/useSession";
+import { useTheme } from "../../hooks/useTheme";
+import { SPACE } from "../../theme/metrics";
+import { getTextMetrics } from "../../theme/textStyles";
+import { type Checklist, getUntickedPrompts } from "../../utils/checklistProgress";
+import { formatClockTime, formatTimeAgo } from "../../utils/displayText";
+
+interface SessionStatusProps {
+  checklist: Checklist;
+  /** Shown beside the status. Its size must not depend on the ticks. */
+  children?: ReactNode;
+}
+
+/** Reserves two lines, so that no change of wording moves the rows below. */
+export function SessionStatus({ checklist, children }: SessionStatusProps): ReactElement {
+  const { textScale, isNarrow } = useTheme();
+  const now = useNow();
+  const status = useSession(checklist.page.id, (session) => {
+    if (!session) return "Not started";
+    const startTime = formatClockTime(session.startedAt);
+    return getUntickedPrompts(checklist.sections, session.tickedIds).length === 0
+      ? `All ticked · started ${startTime}`
+      : `Started ${startTime} · ${formatTimeAgo(session.startedAt, now)}`;
+  });
+  const height = 2 * getTextMetrics("caption", textScale).lineHeight;
+
+  return (
+    <View style={[styles.line, !isNarrow && styles.sideBySide]}>
+      <View style={[styles.status, !isNarrow && styles.fill, { height }]}>
+        <ThemedText variant="caption" color="secondary">
+          {status}
+        </ThemedText>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { paddingHorizontal: SPACE.xs },
+  sideBySide: { flexDirection: "row", alignItems: "center", gap: SPACE.sm },
+  status: { justifyContent: "center" },
+  fill: { flex: 1 },
+});
