@@ -1,0 +1,45 @@
+const fs = require("node:fs/promises");
+const path = require("node:path");
+
+const { AndroidConfig, withAndroidManifest, withDangerousMod } = require("expo/config-plugins");
+
+const RULES_NAME = "data_extraction_rules";
+
+const EXCLUSIONS = ["root", "file", "database", "sharedpref", "external"]
+  .map((domain) => `    <exclude domain="${domain}" path="." />`)
+  .join("\n");
+
+const RULES_XML = `<?xml version="1.0" encoding="utf-8"?>
+<data-extraction-rules>
+  <cloud-backup>
+${EXCLUSIONS}
+  </cloud-backup>
+  <device-transfer>
+${EXCLUSIONS}
+  </device-transfer>
+</data-extraction-rules>
+`;
+
+/**
+ * From Android 12, allowBackup="false" does not stop device-to-device transfer. These rules do.
+ * @type {import("expo/config-plugins").ConfigPlugin}
+ */
+const withoutAndroidBackup = (config) => {
+  const configWithRulesFile = withDangerousMod(config, [
+    "android",
+    async (modConfig) => {
+      const directory = path.join(modConfig.modRequest.platformProjectRoot, "app/src/main/res/xml");
+      await fs.mkdir(directory, { recursive: true });
+      await fs.writeFile(path.join(directory, `${RULES_NAME}.xml`), RULES_XML);
+      return modConfig;
+    },
+  ]);
+
+  return withAndroidManifest(configWithRulesFile, (modConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults);
+    application.$["android:dataExtractionRules"] = `@xml/${RULES_NAME}`;
+    return modConfig;
+  });
+};
+
+module.exports = withoutAndroidBackup;
