@@ -23,7 +23,7 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
 }));
 
 module.exports = defineConfig([
-  { ignores: ["dist", "output", "android", "ios", "**/.expo"] },
+  { ignores: ["**/dist", "output", "android", "ios", "**/.expo"] },
   expoConfig,
   {
     files: ["index.ts", "App.tsx", "src/**/*.{ts,tsx}", "scripts/**/*.ts", "dev/**/*.ts"],

@@ -1,7 +1,17 @@
-import { normalizeSearchText, type SearchText, startsWithOneTypo } from "./searchText";
+import {
+  type Matcher,
+  matchContainedTerm,
+  matchHalfOfWords,
+  matchPrefixes,
+  matchSameLetters,
+  matchSameWords,
+  matchSubstrings,
+  matchWithTypos,
+} from "./searchMatchers";
+import { normalizeSearchText, type SearchText } from "./searchText";
 
-const MIN_SUBSTRING_LENGTH = 3;
-const MIN_TYPO_LENGTH = 5;
+/** No term comes near this length, so a longer query matches nothing. */
+const MAX_QUERY_LENGTH = 200;
 
 interface Searchable {
   title: string;
@@ -23,43 +33,6 @@ export interface SearchResult<Item> {
   /** The synonym that matched, or undefined where the title did. */
   synonym: string | undefined;
 }
-
-type Matcher = (query: SearchText, term: SearchText) => boolean;
-
-/** Whether every word of `query` matches some word of `term`, in any order. */
-function matchEveryWord(
-  query: SearchText,
-  term: SearchText,
-  isMatch: (queryWord: string, termWord: string) => boolean,
-): boolean {
-  return query.words.every((queryWord) => term.words.some((word) => isMatch(queryWord, word)));
-}
-
-const matchWholeWords: Matcher = (query, term) =>
-  matchEveryWord(query, term, (queryWord, word) => word === queryWord);
-
-const matchContainedTerm: Matcher = (query, term) => matchWholeWords(term, query);
-
-const matchExactly: Matcher = (query, term) =>
-  query.joined === term.joined || (matchWholeWords(query, term) && matchContainedTerm(query, term));
-
-const matchPrefixes: Matcher = (query, term) =>
-  term.joined.startsWith(query.joined) ||
-  matchEveryWord(query, term, (queryWord, word) => word.startsWith(queryWord));
-
-const matchSubstrings: Matcher = (query, term) =>
-  matchEveryWord(query, term, (queryWord, word) =>
-    queryWord.length >= MIN_SUBSTRING_LENGTH
-      ? word.includes(queryWord)
-      : word.startsWith(queryWord),
-  );
-
-const matchWithTypos: Matcher = (query, term) =>
-  matchEveryWord(query, term, (queryWord, word) =>
-    queryWord.length >= MIN_TYPO_LENGTH
-      ? startsWithOneTypo(word, queryWord)
-      : word.startsWith(queryWord),
-  );
 
 export function createSearchIndex<Item extends Searchable>(
   items: readonly Item[],
@@ -87,23 +60,21 @@ function collectResults<Item>(terms: readonly Term<Item>[]): SearchResult<Item>[
 
 /**
  * Ranks exact matches, then word prefixes, then substrings. Within a rank a title comes before a
- * synonym, and an earlier synonym before a later one. Only when nothing matches does it allow a
- * typo, and then terms that stand whole inside a longer query.
+ * synonym, and an earlier synonym before a later one. Each looser rule runs only if nothing matched.
  */
 export function searchItems<Item>(index: SearchIndex<Item>, text: string): SearchResult<Item>[] {
+  if (text.trim().length > MAX_QUERY_LENGTH) return [];
   const query = normalizeSearchText(text);
   if (query.words.length === 0) return [];
 
   const findTerms = (matcher: Matcher): Term<Item>[] =>
     index.filter((term) => matcher(query, term));
-  const sortByClosestLength = (terms: Term<Item>[]): Term<Item>[] => {
-    const getDistance = (term: SearchText): number =>
-      Math.abs(term.joined.length - query.joined.length);
-    return terms.sort((left, right) => getDistance(left) - getDistance(right));
-  };
+  const compareLongestFirst = (left: SearchText, right: SearchText): number =>
+    right.joined.length - left.joined.length;
 
-  let terms = [matchExactly, matchPrefixes, matchSubstrings].flatMap(findTerms);
-  if (terms.length === 0) terms = sortByClosestLength(findTerms(matchWithTypos));
-  if (terms.length === 0) terms = sortByClosestLength(findTerms(matchContainedTerm));
+  let terms = [matchSameWords, matchSameLetters, matchPrefixes, matchSubstrings].flatMap(findTerms);
+  if (terms.length === 0) terms = findTerms(matchWithTypos);
+  if (terms.length === 0) terms = findTerms(matchContainedTerm).sort(compareLongestFirst);
+  if (terms.length === 0) terms = findTerms(matchHalfOfWords);
   return collectResults(terms);
 }
