@@ -70,7 +70,7 @@ export function useNoteEditor(original: NoteDraft): NoteEditor {
     isConfirmingDiscard: blockedAction !== undefined,
 
     saveNote: handleSubmit(() =>
-      finishEditing(saveTypedNote, "Couldn’t save. Your text is still here. Try again."),
+      finishEditing(saveTypedNote, "Couldn’t save. Your text is still here."),
     ),
 
     deleteNote(undoTimeoutMs) {

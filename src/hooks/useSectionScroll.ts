@@ -1,6 +1,8 @@
 import { type RefObject, useCallback, useRef, useState } from "react";
 import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView } from "react-native";
 
+import { SPACE } from "../theme/metrics";
+
 /** A section becomes current when its top comes this close to the top of the viewport, in dp. */
 const ACTIVATION_DISTANCE = 96;
 
@@ -29,7 +31,7 @@ export function useSectionScroll(sectionIds: readonly string[]): SectionScroll {
     scrollToTop,
 
     setSectionOffset(sectionId, offset) {
-      offsetsRef.current.set(sectionId, offset);
+      offsetsRef.current.set(sectionId, offset - SPACE.sm);
     },
 
     scrollToSection(sectionId) {

@@ -55,7 +55,6 @@ export function createAppStores(
     bookmarks.setState({ bookmarks: [] });
     notes.setState({ summaries: [], drafts: [] });
     preferences.setState({ values });
-    snackbar.getState().show({ text: "Your data is deleted" });
   }
 
   return {

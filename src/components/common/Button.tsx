@@ -33,7 +33,7 @@ export function Button({
   style,
   ...touchableProps
 }: ButtonProps): ReactElement {
-  const { palette, isNarrow } = useTheme();
+  const { palette, isNarrow, isShort } = useTheme();
   const colors = VARIANT_COLORS[variant];
 
   return (
@@ -41,7 +41,7 @@ export function Button({
       aria-label={label}
       style={[
         styles.button,
-        !isCompact && styles.regular,
+        !isCompact && !isShort && styles.regular,
         { backgroundColor: palette[colors.fill], borderColor: palette[colors.border] },
         style,
       ]}

@@ -9,17 +9,17 @@ import { ThemedText } from "./ThemedText";
 
 interface PillProps {
   label: string;
-  /** Defaults to the accent colour. */
+
   hue?: Hue;
 }
 
-export function Pill({ label, hue }: PillProps): ReactElement {
+export function Pill({ label, hue = "blue" }: PillProps): ReactElement {
   const { palette } = useTheme();
-  const backgroundColor = hue ? createTint(palette[hue]) : palette.accentTint;
+  const backgroundColor = createTint(palette[hue]);
 
   return (
     <View style={[styles.pill, { backgroundColor }]}>
-      <ThemedText variant="label" color={hue ?? "accent"}>
+      <ThemedText variant="label" color={hue}>
         {label}
       </ThemedText>
     </View>

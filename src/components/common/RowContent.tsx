@@ -17,6 +17,8 @@ export interface RowContentProps {
   /** Shown under the subtitle. */
   detail?: ReactNode;
   trailing?: ReactNode;
+  /** Aligns the icon with the title, for a subtitle of several lines. */
+  isParagraph?: boolean;
 }
 
 /** The layout of a list row. A narrow window drops the icon to leave room for long words. */
@@ -28,11 +30,12 @@ export function RowContent({
   hue = "accent",
   detail,
   trailing,
+  isParagraph,
 }: RowContentProps): ReactElement {
   const { isNarrow } = useTheme();
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isParagraph && styles.paragraph]}>
       {icon && !isNarrow && <IconBadge icon={icon} color={hue} />}
       <View style={styles.text}>
         <ThemedText variant={subtitle || detail ? "strong" : "body"} color={titleColor}>
@@ -59,5 +62,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.sm + 2,
   },
+  paragraph: { alignItems: "flex-start", paddingVertical: SPACE.md + 2 },
   text: { flex: 1 },
 });

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useTheme } from "../../hooks/useTheme";
 import { SPACE, TARGET_SIZE } from "../../theme/metrics";
 import { IconButton } from "./IconButton";
 import { ThemedText } from "./ThemedText";
@@ -14,6 +15,9 @@ interface StackHeaderProps {
 
 export function StackHeader({ title, actions }: StackHeaderProps): ReactElement {
   const navigation = useNavigation();
+  const { isNarrow } = useTheme();
+  // Beside actions in a narrow window, the title stays small enough for its longest word to fit.
+  const maxScale = actions && isNarrow ? 0.9 : 1.3;
 
   function handleBack(): void {
     // The second press of a double tap arrives after this screen has lost focus.
@@ -25,7 +29,7 @@ export function StackHeader({ title, actions }: StackHeaderProps): ReactElement 
       <IconButton label="Back" icon="chevron-back" onPress={handleBack} />
       <View style={styles.title}>
         {title && (
-          <ThemedText role="heading" variant="title" maxScale={1.3}>
+          <ThemedText role="heading" variant="title" maxScale={maxScale}>
             {title}
           </ThemedText>
         )}

@@ -3,8 +3,9 @@ import { StyleSheet, View } from "react-native";
 
 import { useTheme } from "../../hooks/useTheme";
 import { CORNER, SPACE } from "../../theme/metrics";
+import { ThemedText } from "../common/ThemedText";
 import { PromptCheckbox, type TickableProps } from "./PromptCheckbox";
-import { PromptText } from "./PromptText";
+import { PromptDetails } from "./PromptDetails";
 import { TickBox } from "./TickBox";
 import { TraceDiagram } from "./TraceDiagram";
 
@@ -17,7 +18,8 @@ export function CriterionCard(props: TickableProps): ReactElement {
       <PromptCheckbox {...props} style={styles.row}>
         <TickBox isTicked={isTicked} />
         <View style={styles.text}>
-          <PromptText prompt={prompt} />
+          <ThemedText variant="strong">{prompt.text}</ThemedText>
+          <PromptDetails prompt={prompt} />
         </View>
       </PromptCheckbox>
       {prompt.diagram && (
@@ -32,6 +34,6 @@ export function CriterionCard(props: TickableProps): ReactElement {
 const styles = StyleSheet.create({
   card: { borderRadius: CORNER.card, overflow: "hidden" },
   row: { flexDirection: "row", gap: SPACE.md, padding: SPACE.lg },
-  text: { flex: 1 },
+  text: { flex: 1, gap: SPACE.xs },
   diagram: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
 });

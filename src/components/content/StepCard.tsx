@@ -6,7 +6,7 @@ import { CORNER, SPACE } from "../../theme/metrics";
 import { createTint } from "../../theme/palettes";
 import { ThemedText } from "../common/ThemedText";
 import { PromptCheckbox, type TickableProps } from "./PromptCheckbox";
-import { PromptText } from "./PromptText";
+import { PromptDetails } from "./PromptDetails";
 import { TickBox } from "./TickBox";
 
 const MARKER_SIZE = 40;
@@ -23,7 +23,12 @@ export function StepCard({ isNext, ...tickable }: StepCardProps): ReactElement {
   const colorStyle = isNext
     ? { backgroundColor: palette.accentTint, borderColor: palette.accent }
     : { backgroundColor: palette.card, borderColor: palette.card };
-  const text = <PromptText prompt={prompt} isDimmed={isTicked} />;
+  const textColor = isTicked ? "secondary" : "text";
+  const title = (
+    <ThemedText variant="strong" color={textColor}>
+      {prompt.text}
+    </ThemedText>
+  );
 
   return (
     <View style={styles.container}>
@@ -38,12 +43,13 @@ export function StepCard({ isNext, ...tickable }: StepCardProps): ReactElement {
               {prompt.marker}
             </ThemedText>
           </View>
-          <View style={styles.text}>{!isNarrow && text}</View>
+          <View style={styles.text}>{!isNarrow && title}</View>
           <View style={styles.tickBox}>
             <TickBox isTicked={isTicked} />
           </View>
         </View>
-        {isNarrow && text}
+        {isNarrow && title}
+        <PromptDetails prompt={prompt} color={textColor} style={!isNarrow && styles.indented} />
       </PromptCheckbox>
       {isNext && (
         <View style={[styles.nextTag, { backgroundColor: palette.accent }]}>
@@ -58,13 +64,7 @@ export function StepCard({ isNext, ...tickable }: StepCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   container: { marginTop: SPACE.xs },
-  card: {
-    gap: SPACE.sm,
-    padding: SPACE.md,
-    borderRadius: CORNER.card,
-    borderWidth: 2,
-    overflow: "hidden",
-  },
+  card: { padding: SPACE.md, borderRadius: CORNER.card, borderWidth: 2, overflow: "hidden" },
   row: { flexDirection: "row", gap: SPACE.md },
   marker: {
     width: MARKER_SIZE,
@@ -74,6 +74,7 @@ const styles = StyleSheet.create({
     borderRadius: CORNER.full,
   },
   text: { flex: 1, justifyContent: "center" },
+  indented: { marginLeft: MARKER_SIZE + SPACE.md },
   tickBox: { height: MARKER_SIZE, justifyContent: "center" },
   nextTag: {
     position: "absolute",

@@ -14,15 +14,23 @@ export function ValueRow({ label, value }: ValueRowProps): ReactElement {
   const { isNarrow } = useTheme();
 
   return (
-    <View accessible style={[styles.row, !isNarrow && styles.sideBySide]}>
-      <ThemedText style={!isNarrow && styles.label}>{label}</ThemedText>
+    <View accessible style={[styles.row, isNarrow && styles.wrapped]}>
+      <ThemedText style={styles.label}>{label}</ThemedText>
       <ThemedText variant="strong">{value}</ThemedText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: TARGET_SIZE.row, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
-  sideBySide: { flexDirection: "row", alignItems: "center", gap: SPACE.md },
-  label: { flex: 1 },
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: SPACE.md,
+    minHeight: TARGET_SIZE.row,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+  },
+  wrapped: { flexWrap: "wrap" },
+  label: { flexShrink: 1 },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
-import type { AccessibilityProps } from "react-native";
+import { type AccessibilityProps, StyleSheet } from "react-native";
 
+import { SPACE } from "../../theme/metrics";
 import type { NoteSummary } from "../../types/userData";
 import { formatDateTime } from "../../utils/displayText";
 import { isBlank } from "../../utils/noteRules";
@@ -24,7 +25,7 @@ export function NoteRow({ note, pageLabel, accessibility, onPress }: NoteRowProp
       title={hasTitle ? note.title : note.preview}
       subtitle={hasTitle ? note.preview : undefined}
       detail={
-        <ThemedText variant="small" color="accent">
+        <ThemedText variant="small" color="accent" style={styles.metadata}>
           {metadata}
         </ThemedText>
       }
@@ -34,3 +35,7 @@ export function NoteRow({ note, pageLabel, accessibility, onPress }: NoteRowProp
     />
   );
 }
+
+const styles = StyleSheet.create({
+  metadata: { marginVertical: SPACE.xs },
+});

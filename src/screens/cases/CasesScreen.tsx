@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from "react";
+import { type ReactElement, useMemo, useState } from "react";
 
 import { ScreenScroll } from "../../components/common/Screen";
 import { TabHeader } from "../../components/common/TabHeader";
@@ -15,10 +15,13 @@ import { NewJobButton } from "./NewJobButton";
 export function CasesScreen(): ReactElement {
   const { content } = useAppStores();
   const cases = useMemo(() => content.getPages("case"), [content]);
+  // A new key clears the search and the scroll offset of the last job.
+  const [jobKey, setJobKey] = useState(0);
+  const newJobButton = <NewJobButton onStarted={() => setJobKey(jobKey + 1)} />;
 
   return (
-    <ScreenFrame isAboveTabBar header={<TabHeader title="Cases" action={<NewJobButton />} />}>
-      <PageSearch label="Search complaints" pages={cases}>
+    <ScreenFrame isAboveTabBar header={<TabHeader title="Cases" action={newJobButton} />}>
+      <PageSearch key={jobKey} label="Search complaints" pages={cases}>
         <ScreenScroll>
           <DraftList />
           <InProgressList />

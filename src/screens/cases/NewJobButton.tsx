@@ -6,7 +6,7 @@ import { useActivePageIds } from "../../hooks/useSession";
 import { CORNER } from "../../theme/metrics";
 import { ClearAllTicksSheet } from "../shared/ClearAllTicksSheet";
 
-export function NewJobButton(): ReactElement | null {
+export function NewJobButton({ onStarted }: { onStarted(): void }): ReactElement | null {
   const hasTicks = useActivePageIds().length > 0;
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -25,7 +25,11 @@ export function NewJobButton(): ReactElement | null {
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
-        <ClearAllTicksSheet title="Start a new job?" onClose={() => setIsConfirming(false)} />
+        <ClearAllTicksSheet
+          title="Start a new job?"
+          onCleared={onStarted}
+          onClose={() => setIsConfirming(false)}
+        />
       )}
     </>
   );

@@ -30,12 +30,14 @@ export function AboutScreen(): ReactElement {
         <TitledGroup title="The content">
           <RowGroup>
             <RowContent
+              isParagraph
               icon="flag"
               hue="rose"
               title="Not yet reviewed"
               subtitle="The content is model-written: an AI model wrote it. No clinician has reviewed it yet."
             />
             <RowContent
+              isParagraph
               icon="map"
               hue="green"
               title="Regional practice"
@@ -46,6 +48,7 @@ export function AboutScreen(): ReactElement {
         <TitledGroup title="Your data">
           <RowGroup>
             <RowContent
+              isParagraph
               icon="lock-closed"
               hue="violet"
               title="Stays on this phone"

@@ -11,18 +11,28 @@ import { ClearAllTicksSheet } from "../shared/ClearAllTicksSheet";
 
 /** Stays open until the commit, and shows a failure above the button that retries. */
 function DeleteAllSheet({ onClose }: { onClose(): void }): ReactElement {
-  const { deleteAllUserData } = useAppStores();
+  const { deleteAllUserData, isTemporary, snackbar } = useAppStores();
   const [errorMessage, setErrorMessage] = useState<string>();
 
-  function handleConfirm(): void {
+  async function handleConfirm(): Promise<void> {
     setErrorMessage(undefined);
-    deleteAllUserData().then(onClose, () => setErrorMessage("Nothing was deleted. Try again."));
+    try {
+      await deleteAllUserData();
+      snackbar.getState().show({ text: "Deleted" });
+      onClose();
+    } catch {
+      setErrorMessage("Nothing was deleted. Try again.");
+    }
   }
 
   return (
     <ConfirmSheet
       title="Delete all my data?"
-      message="This deletes your bookmarks, notes and ticks, and resets your settings. It can’t be undone."
+      message={
+        isTemporary
+          ? "This deletes only what you added since the app opened. The saved data that wouldn’t open stays on this phone."
+          : "This deletes your bookmarks, notes and ticks, and resets your settings. It can’t be undone."
+      }
       errorMessage={errorMessage}
       confirmLabel="Delete everything"
       confirmIcon="trash-outline"

@@ -18,8 +18,11 @@ import { ChecklistSummary } from "./ChecklistSummary";
 import { PageFooter } from "./PageFooter";
 import { PageHeader } from "./PageHeader";
 import { PageSection } from "./PageSection";
-import { PageTitle } from "./PageTitle";
 import { SamePatientPrompt } from "./SamePatientPrompt";
+import { SignTitle } from "./SignTitle";
+
+/** More section buttons wrap to a second row, which would leave too little of the page. */
+const MAX_PINNED_SECTION_COUNT = 3;
 
 /** The frame of every content page. What it shows follows from the page's sections. */
 export function PageScreen({ route }: StackScreenProps<"Page">): ReactElement {
@@ -41,19 +44,12 @@ export function PageScreen({ route }: StackScreenProps<"Page">): ReactElement {
     scroll.scrollToTop();
   }
 
+  const isSign = page.kind === "sign";
   const hasChecklist = checklist.sections.length > 0;
-  const isCompact = isShort || isNarrow;
-  const hasTitleInBody = isCompact || page.kind === "sign";
+  const isSummaryPinned =
+    hasChecklist && !isShort && !isNarrow && checklist.sections.length <= MAX_PINNED_SECTION_COUNT;
   const summary = hasChecklist && (
     <View>
-      {page.pathways && (
-        <SegmentedControl
-          label="Pathway"
-          segments={page.pathways.map(({ id, label }) => ({ value: id, label }))}
-          selectedValue={pathwayId}
-          onSelect={handleSelectPathway}
-        />
-      )}
       <ChecklistSummary
         checklist={checklist}
         isHidingTicked={hiddenIds !== undefined}
@@ -66,15 +62,25 @@ export function PageScreen({ route }: StackScreenProps<"Page">): ReactElement {
 
   return (
     <ScreenFrame
-      header={<PageHeader page={page} hasTitle={!hasTitleInBody} />}
+      header={<PageHeader page={page} hasTitle={!isSign} />}
       footer={hasChecklist && <ChecklistActions checklist={checklist} />}
     >
       <ScreenWakeLock />
-      {summary && !isCompact && <PinnedArea hasDivider>{summary}</PinnedArea>}
+      {page.pathways && (
+        <PinnedArea>
+          <SegmentedControl
+            label="Pathway"
+            segments={page.pathways.map(({ id, label }) => ({ value: id, label }))}
+            selectedValue={pathwayId}
+            onSelect={handleSelectPathway}
+          />
+        </PinnedArea>
+      )}
+      {isSummaryPinned && <PinnedArea hasDivider>{summary}</PinnedArea>}
       <ScreenScroll ref={scrollRef} onScroll={scroll.handleScroll} scrollEventThrottle={32}>
-        {hasTitleInBody && <PageTitle page={page} />}
+        {isSign && <SignTitle page={page} />}
         <SamePatientPrompt page={page} />
-        {isCompact && summary}
+        {!isSummaryPinned && summary}
         {checklist.pageSections.map((section) => (
           <View
             key={section.id}

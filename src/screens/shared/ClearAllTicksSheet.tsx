@@ -7,10 +7,15 @@ import { formatList } from "../../utils/displayText";
 
 interface ClearAllTicksSheetProps {
   title: string;
+  onCleared?(): void;
   onClose(): void;
 }
 
-export function ClearAllTicksSheet({ title, onClose }: ClearAllTicksSheetProps): ReactElement {
+export function ClearAllTicksSheet({
+  title,
+  onCleared,
+  onClose,
+}: ClearAllTicksSheetProps): ReactElement {
   const { content, checklists, snackbar } = useAppStores();
   const pageTitles = useActivePageIds().map((pageId) => content.getPage(pageId).title);
 
@@ -18,6 +23,7 @@ export function ClearAllTicksSheet({ title, onClose }: ClearAllTicksSheetProps):
     checklists.getState().clearAllSessions();
     snackbar.getState().show({ text: "All ticks cleared" });
     onClose();
+    onCleared?.();
   }
 
   return (

@@ -7,13 +7,19 @@ import { PageRow } from "./PageRow";
 interface PageListProps {
   pages: readonly Page[];
   hasIcons?: boolean;
+  /** The field that shows under each title. */
+  subtitleField?: "summary" | "categoryTitle";
 }
 
-export function PageList({ pages, hasIcons }: PageListProps): ReactElement {
+export function PageList({
+  pages,
+  hasIcons,
+  subtitleField = "summary",
+}: PageListProps): ReactElement {
   return (
     <RowGroup>
       {pages.map((page) => (
-        <PageRow key={page.id} page={page} subtitle={page.summary} hasIcon={hasIcons} />
+        <PageRow key={page.id} page={page} subtitle={page[subtitleField]} hasIcon={hasIcons} />
       ))}
     </RowGroup>
   );

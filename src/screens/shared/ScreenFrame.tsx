@@ -62,7 +62,7 @@ export function ScreenFrame({
         {children}
         <Snackbar />
       </View>
-      {isTemporary && <MessageBar tone="warning" message="Not saving. Changes end with the app." />}
+      {isTemporary && <MessageBar tone="warning" message="Nothing is being saved." />}
       <WriteErrorBar />
       {footer}
     </Screen>

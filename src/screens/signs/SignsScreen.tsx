@@ -34,7 +34,11 @@ export function SignsScreen(): ReactElement {
           />
           {groups.map(({ title, pages }) => (
             <TitledGroup key={title} title={title} count={pages.length}>
-              <PageList pages={pages} hasIcons={false} />
+              <PageList
+                pages={pages}
+                hasIcons={false}
+                subtitleField={grouping === "region" ? "summary" : "categoryTitle"}
+              />
             </TitledGroup>
           ))}
         </ScreenScroll>

@@ -70,6 +70,7 @@ export function StorageFaultScreen({
       {showsRetryFailure && <Callout message={RETRY_FAILED_MESSAGE} />}
       <RowGroup>
         <RowContent
+          isParagraph
           icon="book"
           hue="blue"
           title="Every page still works"
