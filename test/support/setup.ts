@@ -1,0 +1,21 @@
+import fc from "fast-check";
+
+fc.configureGlobal({ seed: 20270110 });
+
+jest.mock("react-native-keyboard-controller", () =>
+  jest.requireActual("react-native-keyboard-controller/jest"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("react-native-reanimated", () => ({
+  __esModule: true,
+  ...jest.requireActual("react-native-reanimated"),
+  measure: () => ({ x: 0, y: 0, pageX: 0, pageY: 0, width: 0, height: 0 }),
+}));
+jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
+jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
+jest.mock("expo-constants", () => ({ expoConfig: jest.requireActual("../../app.json").expo }));
+
+beforeEach(() => jest.clearAllMocks());
