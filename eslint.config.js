@@ -31,6 +31,19 @@ module.exports = defineConfig([
     rules: {
       "@typescript-eslint/consistent-type-imports": "error",
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
+      "no-restricted-globals": ["error", "fetch", "XMLHttpRequest", "WebSocket"],
+      "no-restricted-imports": [
+        "error",
+        {
+          paths: [
+            {
+              name: "expo-clipboard",
+              allowImportNames: ["setStringAsync"],
+              message: "The app never reads the clipboard.",
+            },
+          ],
+        },
+      ],
       "import/no-restricted-paths": ["error", { zones: layerZones }],
     },
   },

@@ -141,3 +141,7 @@ export async function typeText(label, text) {
 export function getPage(pageId) {
   return BUNDLED_CONTENT.pages.find(({ id }) => id === pageId);
 }
+
+export function getThresholdValue() {
+  return screen.getByTestId("threshold-value");
+}

@@ -2,11 +2,10 @@ const resolveReactNative = require("@react-native/jest-preset/jest/resolver");
 const resolveWorklets = require("react-native-worklets/jest/resolver");
 
 // Their compiled builds hold no worklets, so Jest takes the source, as Metro does.
-const SOURCE_PACKAGES = ["react-native-gesture-handler", "react-native-draggable-flatlist"];
+const SOURCE_PACKAGE_PATH = /react-native-(gesture-handler|draggable-flatlist)/;
 
-function selectEntryPoint(manifest) {
-  const usesSource = SOURCE_PACKAGES.some((name) => manifest.name?.startsWith(name));
-  return usesSource ? { ...manifest, main: manifest["react-native"] } : manifest;
+function selectSourceEntry(manifest) {
+  return { ...manifest, main: manifest["react-native"] };
 }
 
 module.exports = (request, options) =>
@@ -16,6 +15,6 @@ module.exports = (request, options) =>
       resolveReactNative(path, {
         ...workletOptions,
         defaultResolver: options.defaultResolver,
-        packageFilter: selectEntryPoint,
+        packageFilter: SOURCE_PACKAGE_PATH.test(path) ? selectSourceEntry : options.packageFilter,
       }),
   });

@@ -44,8 +44,8 @@ export async function createTestDriver(initialBytes = undefined) {
 
   return {
     async openFile() {
-      // Like a new process, this drops the pragmas and any open transaction.
-      file = new Database(file.export());
+      // A new connection starts with SQLite's defaults.
+      file.exec("PRAGMA foreign_keys = OFF; PRAGMA secure_delete = OFF");
       return createConnection(file);
     },
     openMemory: async () => createConnection(new Database()),
@@ -57,7 +57,7 @@ export async function createTestDriver(initialBytes = undefined) {
     statements,
     select: (sql) => selectAll(file, sql),
     execute: (sql) => file.exec(sql),
-    /** Reopens the file, so call it only once the app has finished with it. */
+
     readBytes: () => Buffer.from(file.export()),
     /** Makes one statement fail: the next for 0, the one after it for 1, and so on. */
     failStatement(offset) {

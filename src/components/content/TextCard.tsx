@@ -36,6 +36,6 @@ export function TextCard({ section }: { section: Section }): ReactElement {
 
 const styles = StyleSheet.create({
   heading: { flexDirection: "row", alignItems: "center", gap: SPACE.md },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   paragraphs: { gap: SPACE.sm },
 });

@@ -47,15 +47,18 @@ export function BookmarkList({
 
     return (
       <RowCell isFirst={isFirst} isLast={isLast} isLifted={isActive}>
-        <SwipeToDelete onDelete={() => onDelete(pageId)}>
-          <BookmarkRow
-            page={findPage(pageId)}
-            actions={actions}
-            onOpen={() => onOpen(pageId)}
-            onDelete={() => onDelete(pageId)}
-            onDragStart={drag}
-          />
-        </SwipeToDelete>
+        <SwipeToDelete
+          onDelete={() => onDelete(pageId)}
+          renderRow={(isSwiping) => (
+            <BookmarkRow
+              page={findPage(pageId)}
+              actions={actions}
+              onOpen={() => !isSwiping && onOpen(pageId)}
+              onDelete={() => onDelete(pageId)}
+              onDragStart={drag}
+            />
+          )}
+        />
       </RowCell>
     );
   }

@@ -25,7 +25,7 @@ export function NoteRow({ note, pageLabel, accessibility, onPress }: NoteRowProp
       title={hasTitle ? note.title : note.preview}
       subtitle={hasTitle ? note.preview : undefined}
       detail={
-        <ThemedText variant="small" color="accent" style={styles.metadata}>
+        <ThemedText variant="small" color="secondary" style={styles.metadata}>
           {metadata}
         </ThemedText>
       }

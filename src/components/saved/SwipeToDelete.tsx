@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useRef } from "react";
+import { type ReactElement, type ReactNode, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -13,12 +13,14 @@ const DELETE_DISTANCE = 96;
 
 interface SwipeToDeleteProps {
   onDelete(): void;
-  children: ReactNode;
+  /** While `isSwiping`, the row must ignore presses: releasing a swipe is not a press. */
+  renderRow(isSwiping: boolean): ReactNode;
 }
 
-export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactElement {
+export function SwipeToDelete({ onDelete, renderRow }: SwipeToDeleteProps): ReactElement {
   const { palette } = useTheme();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isSwiping, setIsSwiping] = useState(false);
 
   function handleWillOpen(): void {
     // Closing leaves the row usable if the deletion fails.
@@ -41,10 +43,12 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
       rightThreshold={DELETE_DISTANCE}
       overshootRight={false}
       renderRightActions={renderDeleteHint}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
       onSwipeableWillOpen={handleWillOpen}
+      onSwipeableClose={() => setIsSwiping(false)}
       childrenContainerStyle={{ backgroundColor: palette.card }}
     >
-      {children}
+      {renderRow(isSwiping)}
     </ReanimatedSwipeable>
   );
 }

@@ -38,14 +38,17 @@ const SavedNote = memo(function SavedNote({ note, onDelete }: SavedNoteProps): R
   };
 
   return (
-    <SwipeToDelete onDelete={() => onDelete({ noteId })}>
-      <NoteRow
-        note={note}
-        pageLabel={pageId ? (content.findPage(pageId)?.title ?? MISSING_PAGE_LABEL) : undefined}
-        accessibility={createActionProps([deleteAction])}
-        onPress={() => pushScreen("NoteEditor", { noteId })}
-      />
-    </SwipeToDelete>
+    <SwipeToDelete
+      onDelete={() => onDelete({ noteId })}
+      renderRow={(isSwiping) => (
+        <NoteRow
+          note={note}
+          pageLabel={pageId ? (content.findPage(pageId)?.title ?? MISSING_PAGE_LABEL) : undefined}
+          accessibility={createActionProps([deleteAction])}
+          onPress={() => !isSwiping && pushScreen("NoteEditor", { noteId })}
+        />
+      )}
+    />
   );
 });
 

@@ -21,12 +21,6 @@ import {
 } from "../../../test/support/app";
 import * as ThemedTextModule from "../../components/common/ThemedText";
 
-jest.mock("expo-haptics", () => ({
-  ...jest.requireActual("expo-haptics"),
-  impactAsync: jest.fn(),
-  performAndroidHapticsAsync: jest.fn(),
-}));
-
 const SWEATING = "Sweating or pallor";
 const MEDICINES = "Medicines taken before arrival";
 const rowTexts = getPage("chest-pain").sections.flatMap(({ prompts }) =>
