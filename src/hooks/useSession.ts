@@ -2,6 +2,7 @@ import { useStore } from "zustand";
 import { useShallow } from "zustand/shallow";
 
 import type { ChecklistSession } from "../types/userData";
+import { listNewestFirst } from "../utils/sessionRules";
 import { useAppStores } from "./useAppStores";
 
 /** Re-renders only when the result of `select` changes, compared shallowly. */
@@ -28,10 +29,6 @@ export function useActivePageIds(): string[] {
   const { checklists } = useAppStores();
   return useStore(
     checklists,
-    useShallow(({ sessions }) =>
-      Object.entries(sessions)
-        .sort(([, left], [, right]) => right.startedAt - left.startedAt)
-        .map(([pageId]) => pageId),
-    ),
+    useShallow(({ sessions }) => listNewestFirst(sessions).map(([pageId]) => pageId)),
   );
 }

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from "react";
 
-import { startDatabase } from "../services/startup";
+import { closeIfCorrupt, startDatabase } from "../services/startup";
 import { type AppStores, createAppStores } from "../stores/appStores";
 import type { ContentBundle } from "../types/content";
 import type { DatabaseDriver, SqlConnection, StorageFault } from "../types/database";
@@ -30,14 +30,14 @@ export function useStartup(driver: DatabaseDriver, content: ContentBundle): Star
 
   const startApp = useCallback(
     (mode: StartupMode) => {
-      void startDatabase(() => openConnection(driver, mode), content).then((result) => {
-        if ("fault" in result) {
-          const { fault } = result;
-          setState((last) => ({ fault, failureCount: last.failureCount + 1, isStarting: false }));
-        } else {
-          const stores = createAppStores(result.database, result.data, mode === "memory");
-          setState({ stores, failureCount: 0, isStarting: false });
-        }
+      const showFault = (fault: StorageFault): void =>
+        setState((last) => ({ fault, failureCount: last.failureCount + 1, isStarting: false }));
+
+      void startDatabase(() => openConnection(driver, mode), content).then(async (result) => {
+        if ("fault" in result) return showFault(result.fault);
+        const stores = createAppStores(result.database, result.data, mode === "memory");
+        setState(({ failureCount }) => ({ stores, failureCount, isStarting: false }));
+        if (await closeIfCorrupt(result.database)) showFault("corrupt");
       });
     },
     [driver, content],

@@ -1,7 +1,8 @@
 import type { DatabaseTask, SqlConnection, SqlValue } from "../types/database";
 
 export interface Database {
-  read<Result>(task: DatabaseTask<Result>): Promise<Result>;
+  /** For reads, and for a write of one statement. */
+  run<Result>(task: DatabaseTask<Result>): Promise<Result>;
   /** Commits everything that `task` writes, or nothing if it rejects. */
   transact<Result>(task: DatabaseTask<Result>): Promise<Result>;
 }
@@ -29,7 +30,7 @@ export function createDatabase(connection: SqlConnection): Database {
     }
   }
 
-  return { read: enqueueTask, transact: (task) => enqueueTask(() => runTransaction(task)) };
+  return { run: enqueueTask, transact: (task) => enqueueTask(() => runTransaction(task)) };
 }
 
 /** Inserts `rows` with one statement. `table` and the keys of a row must be trusted identifiers. */

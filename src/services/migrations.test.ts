@@ -46,7 +46,7 @@ describe("a database of schema version 1", () => {
 
   it("keeps the notes", async () => {
     const notes = await Promise.all(
-      data.noteSummaries.map(({ id }) => database.read((connection) => selectNote(connection, id))),
+      data.noteSummaries.map(({ id }) => database.run((connection) => selectNote(connection, id))),
     );
     expect(notes).toEqual([
       {

@@ -78,7 +78,6 @@ const MIGRATIONS: readonly string[] = [
     position INTEGER NOT NULL,
     created_at INTEGER NOT NULL
   );
-  -- body is the last column, so that listing notes reads none of its overflow pages.
   CREATE TABLE notes (
     id TEXT PRIMARY KEY,
     item_id TEXT,
@@ -88,6 +87,8 @@ const MIGRATIONS: readonly string[] = [
     preview TEXT NOT NULL,
     body TEXT NOT NULL
   );
+  -- Covers the list of notes, so that loading it reads no body.
+  CREATE INDEX note_summaries ON notes (updated_at, id, item_id, title, preview);
   CREATE TABLE note_drafts (
     note_id TEXT PRIMARY KEY,
     item_id TEXT,

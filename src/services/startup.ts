@@ -11,6 +11,11 @@ import { selectBookmarks } from "./bookmarkRecords";
 import { selectContent } from "./contentRecords";
 import { seedContent, selectSeededVersion } from "./contentSeed";
 import { createDatabase, type Database, selectRow } from "./database";
+import {
+  hasCorruptionInFile,
+  hasCorruptionOutsideNotes,
+  isCorruptionError,
+} from "./integrityChecks";
 import { migrateSchema, SCHEMA_VERSION } from "./migrations";
 import { selectDrafts, selectNoteSummaries } from "./noteRecords";
 import { selectPreferences } from "./preferenceRecords";
@@ -26,9 +31,6 @@ export interface StoredData {
 }
 
 export type StartupResult = { database: Database; data: StoredData } | { fault: StorageFault };
-
-/** SQLite's messages for SQLITE_CORRUPT and SQLITE_NOTADB. */
-const CORRUPTION_MESSAGE = /database disk image is malformed|malformed database|not a database/;
 
 async function selectStoredData(connection: SqlConnection): Promise<StoredData> {
   return {
@@ -51,20 +53,19 @@ async function prepareDatabase(
   const schema = await selectRow<{ user_version: number }>(connection, "PRAGMA user_version");
   if (schema.user_version > SCHEMA_VERSION) return { fault: "newerSchema" };
 
-  const integrity = await selectRow<{ quick_check: string }>(connection, "PRAGMA quick_check");
-  if (integrity.quick_check !== "ok") return { fault: "corrupt" };
+  if (await hasCorruptionOutsideNotes(connection)) return { fault: "corrupt" };
 
   const database = createDatabase(connection);
   await migrateSchema(database, schema.user_version);
-  if ((await database.read(selectSeededVersion)) !== content.version) {
+  if ((await database.run(selectSeededVersion)) !== content.version) {
     await database.transact((transaction) => seedContent(transaction, content));
   }
-  await database.transact((transaction) => deleteEndedSessions(transaction, Date.now()));
-  return { database, data: await database.read(selectStoredData) };
+  await database.run(() => deleteEndedSessions(connection, Date.now()));
+  return { database, data: await database.run(selectStoredData) };
 }
 
 function classifyError(error: unknown): StartupResult {
-  return { fault: CORRUPTION_MESSAGE.test(String(error)) ? "corrupt" : "unavailable" };
+  return { fault: isCorruptionError(error) ? "corrupt" : "unavailable" };
 }
 
 /** Opens, migrates, seeds, expires sessions and loads. A fault leaves the connection closed. */
@@ -80,4 +81,16 @@ export async function startDatabase(
   } catch (error) {
     return classifyError(error);
   }
+}
+
+/**
+ * Checks what start-up skipped, and closes the connection if it is corrupt. The check reads every
+ * note, so it runs once the app is on screen.
+ */
+export function closeIfCorrupt(database: Database): Promise<boolean> {
+  return database.run(async (connection) => {
+    const isCorrupt = await hasCorruptionInFile(connection).catch(isCorruptionError);
+    if (isCorrupt) await connection.closeAsync();
+    return isCorrupt;
+  });
 }

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { createTestDriver } from "../../test/support/testDriver";
 import { BUNDLED_CONTENT } from "../content";

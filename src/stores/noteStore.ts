@@ -75,7 +75,7 @@ export function createNoteStore(
       async loadNote(noteId) {
         // A note restored by Undo may still be a pending write.
         await pendingWrites.getState().flush();
-        const note = await database.read((connection) => selectNote(connection, noteId));
+        const note = await database.run((connection) => selectNote(connection, noteId));
         if (!note) throw new Error(`No stored note has noteId "${noteId}"`);
         return note;
       },

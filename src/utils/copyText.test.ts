@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { BUNDLED_CONTENT } from "../content";
 import { getChecklistPrompts } from "./checklistProgress";

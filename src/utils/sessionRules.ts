@@ -47,3 +47,7 @@ export function applyTick(
     tickedIds: isTicked ? [...otherIds, promptId] : otherIds,
   };
 }
+
+export function listNewestFirst(sessions: SessionsByPageId): [string, ChecklistSession][] {
+  return Object.entries(sessions).sort(([, left], [, right]) => right.startedAt - left.startedAt);
+}

@@ -1,5 +1,5 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
-import type { ComponentProps, ReactElement } from "react";
+import { type ComponentProps, memo, type ReactElement } from "react";
 
 import { useTheme } from "../../hooks/useTheme";
 import type { ColorToken } from "../../theme/palettes";
@@ -13,7 +13,11 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the accessible name. */
-export function Icon({ name, color = "text", size = 20 }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  color = "text",
+  size = 20,
+}: IconProps): ReactElement {
   const { palette } = useTheme();
   return <Ionicons aria-hidden name={name} size={size} color={palette[color]} />;
-}
+});

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useDeferredValue, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { Button } from "../../components/common/Button";
@@ -7,7 +7,7 @@ import { CORNER } from "../../theme/metrics";
 import { ClearAllTicksSheet } from "../shared/ClearAllTicksSheet";
 
 export function NewJobButton({ onStarted }: { onStarted(): void }): ReactElement | null {
-  const hasTicks = useActivePageIds().length > 0;
+  const hasTicks = useDeferredValue(useActivePageIds().length > 0);
   const [isConfirming, setIsConfirming] = useState(false);
 
   // The ticks can expire while the sheet is open.

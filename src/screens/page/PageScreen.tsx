@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from "react";
+import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
 import { View } from "react-native";
 
 import { PinnedArea } from "../../components/common/PinnedArea";
@@ -44,6 +44,10 @@ export function PageScreen({ route }: StackScreenProps<"Page">): ReactElement {
     scroll.scrollToTop();
   }
 
+  // The first frame holds only the top of the page. The rest renders while the screen slides in.
+  const isComplete = useDeferredValue(true, false);
+  const sections = isComplete ? checklist.pageSections : checklist.pageSections.slice(0, 1);
+
   const isSign = page.kind === "sign";
   const hasChecklist = checklist.sections.length > 0;
   const isSummaryPinned =
@@ -81,7 +85,7 @@ export function PageScreen({ route }: StackScreenProps<"Page">): ReactElement {
         {isSign && <SignTitle page={page} />}
         <SamePatientPrompt page={page} />
         {!isSummaryPinned && summary}
-        {checklist.pageSections.map((section) => (
+        {sections.map((section) => (
           <View
             key={section.id}
             onLayout={({ nativeEvent }) =>
@@ -91,7 +95,7 @@ export function PageScreen({ route }: StackScreenProps<"Page">): ReactElement {
             <PageSection section={section} checklist={checklist} hiddenIds={hiddenIds} />
           </View>
         ))}
-        <PageFooter page={page} />
+        {isComplete && <PageFooter page={page} />}
       </ScreenScroll>
     </ScreenFrame>
   );

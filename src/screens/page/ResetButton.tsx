@@ -7,32 +7,38 @@ import { useTickedIds } from "../../hooks/useSession";
 import type { Page } from "../../types/content";
 import { formatCount } from "../../utils/displayText";
 
+function ResetSheet({ page, onCancel }: { page: Page; onCancel(): void }): ReactElement {
+  const { checklists } = useAppStores();
+  const tickCount = useTickedIds(page.id, (tickedIds) => tickedIds.length);
+
+  return (
+    <ConfirmSheet
+      title="Reset ticks?"
+      message={`This clears ${formatCount(tickCount, "tick")} on ${page.title}. Your notes and bookmarks stay.`}
+      confirmLabel="Reset ticks"
+      confirmIcon="refresh"
+      onConfirm={() => checklists.getState().clearSession(page.id)}
+      onCancel={onCancel}
+    />
+  );
+}
+
 interface ResetButtonProps extends ButtonProps {
   page: Page;
 }
 
 /** Clears the ticks of `page` after a confirmation. */
 export function ResetButton({ page, ...buttonProps }: ResetButtonProps): ReactElement {
-  const { checklists } = useAppStores();
-  const tickCount = useTickedIds(page.id, (tickedIds) => tickedIds.length);
+  const hasTicks = useTickedIds(page.id, (tickedIds) => tickedIds.length > 0);
   const [isConfirming, setIsConfirming] = useState(false);
 
   // The sheet closes once the ticks are gone, whether by reset or by expiry.
-  if (isConfirming && tickCount === 0) setIsConfirming(false);
+  if (isConfirming && !hasTicks) setIsConfirming(false);
 
   return (
     <>
-      <Button {...buttonProps} disabled={tickCount === 0} onPress={() => setIsConfirming(true)} />
-      {isConfirming && (
-        <ConfirmSheet
-          title="Reset ticks?"
-          message={`This clears ${formatCount(tickCount, "tick")} on ${page.title}. Your notes and bookmarks stay.`}
-          confirmLabel="Reset ticks"
-          confirmIcon="refresh"
-          onConfirm={() => checklists.getState().clearSession(page.id)}
-          onCancel={() => setIsConfirming(false)}
-        />
-      )}
+      <Button {...buttonProps} disabled={!hasTicks} onPress={() => setIsConfirming(true)} />
+      {isConfirming && <ResetSheet page={page} onCancel={() => setIsConfirming(false)} />}
     </>
   );
 }

@@ -192,6 +192,15 @@ describe("a linked note", () => {
   });
 });
 
+it("lists a page's older notes on request", async () => {
+  driver.execute(
+    `INSERT INTO notes SELECT key, 'fall', key, key, 'Note ' || key, '', 'Body' FROM json_each('${JSON.stringify(Array(11).fill(0))}')`,
+  );
+  await restartApp(driver);
+  await pressButton("Fall", "Show older notes");
+  expect(getButton("Note 0")).toBeVisible();
+});
+
 describe("after the system ends the app during editing", () => {
   beforeEach(async () => {
     await navigateTo("Cases", "Fall", "Add note");

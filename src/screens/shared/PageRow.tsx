@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from "react";
+import { memo, type ReactElement, useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { LinkRow, RowChevron } from "../../components/common/LinkRow";
@@ -16,18 +16,14 @@ interface PageRowProps {
   hasIcon?: boolean;
 }
 
-/** Opens `page`, and shows its progress while it has ticks. */
-export const PageRow = memo(function PageRow({
+const PageLink = memo(function PageLink({
   page,
   subtitle,
   hasIcon = true,
-}: PageRowProps): ReactElement {
+  progress,
+}: PageRowProps & { progress: string | undefined }): ReactElement {
   const { isNarrow } = useTheme();
   const pushScreen = usePushScreen();
-  const progress = useSession(
-    page.id,
-    (session) => session && formatProgress(countPageProgress(page, session.tickedIds)),
-  );
   const pill = progress && <Pill label={progress} />;
 
   return (
@@ -48,6 +44,15 @@ export const PageRow = memo(function PageRow({
     />
   );
 });
+
+/** Opens `page`, and shows its progress while it has ticks. The count follows a tick's frame. */
+export function PageRow(props: PageRowProps): ReactElement {
+  const progress = useSession(
+    props.page.id,
+    (session) => session && formatProgress(countPageProgress(props.page, session.tickedIds)),
+  );
+  return <PageLink {...props} progress={useDeferredValue(progress)} />;
+}
 
 const styles = StyleSheet.create({
   stackedPill: { alignItems: "flex-start", marginTop: SPACE.xs },
