@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { useTheme } from "../../hooks/useTheme";
@@ -15,7 +15,7 @@ interface SectionJumpButtonProps {
   onPress(): void;
 }
 
-export function SectionJumpButton({
+export const SectionJumpButton = memo(function SectionJumpButton({
   label,
   progress,
   isCurrent,
@@ -40,7 +40,7 @@ export function SectionJumpButton({
       <ProgressBar progress={progress} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useTheme } from "../../hooks/useTheme";
@@ -16,7 +16,10 @@ interface StepCardProps extends TickableProps {
 }
 
 /** The border is always present and the "Next" tag is out of flow, so the size never changes. */
-export function StepCard({ isNext, ...tickable }: StepCardProps): ReactElement {
+export const StepCard = memo(function StepCard({
+  isNext,
+  ...tickable
+}: StepCardProps): ReactElement {
   const { palette, isNarrow } = useTheme();
   const { prompt, isTicked } = tickable;
   const markerColor = isTicked ? "secondary" : "blue";
@@ -60,7 +63,7 @@ export function StepCard({ isNext, ...tickable }: StepCardProps): ReactElement {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { marginTop: SPACE.xs },

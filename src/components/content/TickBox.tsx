@@ -14,12 +14,16 @@ export function TickBox({ isTicked }: { isTicked: boolean }): ReactElement {
 
   return (
     <View style={[styles.box, colorStyle]}>
-      {isTicked && <Icon name="checkmark-sharp" color="onAccent" size={22} />}
+      {/* The mark stays mounted, so that a tick repaints the row without laying it out again. */}
+      <View style={!isTicked && styles.invisible}>
+        <Icon name="checkmark-sharp" color="onAccent" size={22} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  invisible: { opacity: 0 },
   box: {
     width: 28,
     height: 28,

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 import { Image, StyleSheet, View } from "react-native";
 
 import { useTheme } from "../../hooks/useTheme";
@@ -9,12 +9,22 @@ import { GRID_IMAGE, TRACE_IMAGES } from "./traceImages";
 
 export function TraceDiagram({ diagram }: { diagram: Diagram }): ReactElement {
   const { palette } = useTheme();
+  // The canvas reserves its space, so the images can mount after the page's first frame.
+  const hasImages = useDeferredValue(true, false);
 
   return (
     <View accessible role="img" aria-label={`Schematic. ${diagram.description}`}>
       <View aria-hidden style={styles.canvas}>
-        <Image source={GRID_IMAGE} tintColor={palette.divider} style={styles.layer} />
-        <Image source={TRACE_IMAGES[diagram.image]} tintColor={palette.rose} style={styles.layer} />
+        {hasImages && (
+          <>
+            <Image source={GRID_IMAGE} tintColor={palette.divider} style={styles.layer} />
+            <Image
+              source={TRACE_IMAGES[diagram.image]}
+              tintColor={palette.rose}
+              style={styles.layer}
+            />
+          </>
+        )}
       </View>
       <ThemedText variant="small" color="secondary" style={styles.caption}>
         Schematic

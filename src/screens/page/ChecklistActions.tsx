@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 
 import { ActionBar } from "../../components/common/ActionBar";
 import { Button } from "../../components/common/Button";
@@ -19,7 +19,9 @@ function CopyUntickedButton({ checklist }: ChecklistActionsProps): ReactElement 
   const { checklists } = useAppStores();
   const copyText = useCopyText();
   const { page, sections } = checklist;
-  const untickedCount = useTickedIds(page.id, (ids) => getUntickedPrompts(sections, ids).length);
+  const untickedCount = useDeferredValue(
+    useTickedIds(page.id, (ids) => getUntickedPrompts(sections, ids).length),
+  );
 
   function handleCopy(): Promise<void> {
     checklists.getState().expireSessions();

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useCallback, useDeferredValue } from "react";
 
 import { ChecklistRow } from "../../components/content/ChecklistRow";
 import { CriterionCard } from "../../components/content/CriterionCard";
@@ -14,7 +14,10 @@ interface ChecklistPromptProps {
   checklist: Checklist;
 }
 
-/** Subscribes to its own tick, so that a tick re-renders no other row. */
+/**
+ * Subscribes to its own tick, so that a tick re-renders no other row. Only the row changes in the
+ * tick's frame: the counters and the "Next" highlight use deferred values, and follow it.
+ */
 export function ChecklistPrompt({ prompt, checklist }: ChecklistPromptProps): ReactElement {
   const { checklists } = useAppStores();
   const { page, sections, layout } = checklist;
@@ -23,17 +26,19 @@ export function ChecklistPrompt({ prompt, checklist }: ChecklistPromptProps): Re
     isNext: layout === "steps" && getUntickedPrompts(sections, tickedIds)[0] === prompt,
   }));
 
-  function handleToggle(): void {
+  const isHighlighted = useDeferredValue(isNext);
+
+  const handleToggle = useCallback(() => {
     checklists.getState().toggleTick(page.id, prompt.id);
     void playTickFeedback();
-  }
+  }, [checklists, page.id, prompt.id]);
 
   const tickable = { prompt, isTicked, onToggle: handleToggle };
   switch (layout) {
     case "rows":
       return <ChecklistRow {...tickable} />;
     case "steps":
-      return <StepCard {...tickable} isNext={isNext} />;
+      return <StepCard {...tickable} isNext={isHighlighted} />;
     case "criteria":
       return <CriterionCard {...tickable} />;
   }

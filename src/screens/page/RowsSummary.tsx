@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Icon } from "../../components/common/Icon";
@@ -21,7 +21,7 @@ interface SectionCounterProps {
 function SectionCounter({ pageId, section, ...buttonProps }: SectionCounterProps): ReactElement {
   const progress = useTickedIds(pageId, (tickedIds) => countProgress([section], tickedIds));
   const label = section.shortHeading ?? section.heading;
-  return <SectionJumpButton label={label} progress={progress} {...buttonProps} />;
+  return <SectionJumpButton label={label} progress={useDeferredValue(progress)} {...buttonProps} />;
 }
 
 export interface RowsSummaryProps {

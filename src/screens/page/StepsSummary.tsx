@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { ProgressBar } from "../../components/common/ProgressBar";
@@ -9,8 +9,8 @@ import { type Checklist, countProgress, formatProgress } from "../../utils/check
 import { SessionStatus } from "./SessionStatus";
 
 export function StepsSummary({ checklist }: { checklist: Checklist }): ReactElement {
-  const progress = useTickedIds(checklist.page.id, (tickedIds) =>
-    countProgress(checklist.sections, tickedIds),
+  const progress = useDeferredValue(
+    useTickedIds(checklist.page.id, (tickedIds) => countProgress(checklist.sections, tickedIds)),
   );
 
   return (
