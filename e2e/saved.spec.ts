@@ -11,6 +11,9 @@ import {
   restartApp,
 } from "./support/actions";
 
+/** Long enough for a wrong drop, deletion or navigation to show. */
+const SETTLE_DELAY_MS = 1000;
+
 function getBookmarkHandles(page) {
   return page
     .getByRole("button", { name: /^Reorder/ })
@@ -46,5 +49,17 @@ test("a short swipe neither deletes nor opens a bookmark", async ({ page }) => {
   await bookmarkCases(page, ["Fall"]);
   await navigateTo(page, "More", "Saved");
   await dragBy(page, getButton(page, "Fall"), -40, 0);
+  await page.waitForTimeout(SETTLE_DELAY_MS);
   await expect(getButton(page, "Reorder Fall")).toBeVisible();
+});
+
+test("a tap on a handle moves no row after a vertical swipe on the list", async ({ page }) => {
+  await bookmarkCases(page, ["Chest pain", "Fall", "Burns"]);
+  await navigateTo(page, "More", "Saved");
+  const handle = getButton(page, "Reorder Chest pain");
+  const originalBox = await handle.boundingBox();
+  await dragBy(page, page.locator("body"), 0, 130);
+  await dragBy(page, handle, 0, 0);
+  await page.waitForTimeout(SETTLE_DELAY_MS);
+  expect(await handle.boundingBox()).toEqual(originalBox);
 });

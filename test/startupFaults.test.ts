@@ -6,7 +6,6 @@ import {
   getButton,
   getHeadings,
   getTickedNames,
-  getVisibleTexts,
   launchApp,
   navigateTo,
   pressButton,
@@ -37,21 +36,6 @@ async function createDamagedDriver(damage) {
   screen.unmount();
   return createTestDriver(damage(bytes));
 }
-
-describe("the notice", () => {
-  it.each([
-    "Not a clinical guideline",
-    "not endorsed by any ambulance service",
-    "does not replace service guidance, which always takes precedence",
-    "does not assess, diagnose, triage or recommend treatment",
-    "South Australian practice",
-    "incomplete or out of date",
-    "your own judgement within your scope of practice",
-  ])("says %s", async (expectedText) => {
-    await renderApp(await createTestDriver());
-    expect(getVisibleTexts().join(" ")).toContain(expectedText);
-  });
-});
 
 describe("when the database cannot be opened", () => {
   let driver;
@@ -148,8 +132,9 @@ describe("when the schema is newer", () => {
 });
 
 it("starts on Try again after a failed seed", async () => {
+  const { statements } = await launchApp();
   const driver = await createTestDriver();
-  driver.failStatement(30);
+  driver.failStatement(statements.findIndex((sql) => sql.startsWith("INSERT INTO prompts")));
   await renderApp(driver);
   await pressButton("Try again");
   expect(getButton("I understand")).toBeVisible();

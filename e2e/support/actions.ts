@@ -1,9 +1,6 @@
 import { expect } from "@playwright/test";
 
-/** Matches an accessible name that is `label`, alone or followed by detail. */
-function createNamePattern(label) {
-  return new RegExp(`^${label.replace(/[.*+?^${}()|[\]\\]/g, "\\$&")}($|,| \\()`);
-}
+import { createNamePattern } from "../../test/support/namePattern";
 
 export function getButton(page, label) {
   return page.getByRole("button", { name: createNamePattern(label) }).first();
@@ -17,7 +14,7 @@ export async function selectSegment(page, label) {
   await page.getByRole("radio", { name: label, exact: true }).click();
 }
 
-export async function openTab(page, name) {
+async function openTab(page, name) {
   await page.getByRole("tab", { name }).click();
 }
 
@@ -31,7 +28,7 @@ export async function launchApp(page) {
   await expect(page.getByRole("heading", { name: "Cases" })).toBeVisible();
 }
 
-export async function returnToTabs(page) {
+async function returnToTabs(page) {
   while (await getButton(page, "Back").isVisible()) await pressButton(page, "Back");
 }
 
@@ -69,8 +66,8 @@ export async function applyAppearance(page, theme, textSize) {
   await navigateTo(page, "Cases");
 }
 
-/** Presses at the centre of `locator` and moves the pointer in small steps, without releasing. */
-export async function startDrag(page, locator, deltaX, deltaY) {
+/** Presses at the centre of `locator`, moves the pointer in small steps, and releases. */
+export async function dragBy(page, locator, deltaX, deltaY) {
   const box = await locator.boundingBox();
   const x = box.x + box.width / 2;
   const y = box.y + box.height / 2;
@@ -82,10 +79,6 @@ export async function startDrag(page, locator, deltaX, deltaY) {
     await page.mouse.move(x + (deltaX * step) / stepCount, y + (deltaY * step) / stepCount);
     await page.waitForTimeout(16);
   }
-}
-
-export async function dragBy(page, locator, deltaX, deltaY) {
-  await startDrag(page, locator, deltaX, deltaY);
   await page.mouse.up();
 }
 

@@ -14,7 +14,7 @@ interface NoteEditor {
   errorMessage: string | undefined;
   isConfirmingDiscard: boolean;
   saveNote(): Promise<void>;
-  deleteNote(undoTimeoutMs?: number): Promise<void>;
+  deleteNote(): Promise<void>;
   confirmDiscard(): void;
   cancelDiscard(): void;
 }
@@ -73,11 +73,11 @@ export function useNoteEditor(original: NoteDraft): NoteEditor {
       finishEditing(saveTypedNote, "Couldn’t save. Your text is still here."),
     ),
 
-    deleteNote(undoTimeoutMs) {
+    deleteNote() {
       // Undo restores the draft too, so unsaved edits come back with the note.
       if (hasUnsavedText) notes.getState().saveDraft(typedNote);
       return finishEditing(
-        () => notes.getState().deleteNote(original.id, undoTimeoutMs),
+        () => notes.getState().deleteNote(original.id),
         "Couldn’t delete the note. Try again.",
       );
     },

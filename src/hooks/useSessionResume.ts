@@ -6,16 +6,15 @@ import { useAppStores } from "./useAppStores";
 
 /**
  * Resumes the session of `pageId` whenever the user comes back to its page, by navigation or from
- * the background. Calls `onUnconfirmed`, which must be stable, if "Same patient?" is then showing.
+ * the background. Calls `onPromptRaised`, which must be stable, when "Same patient?" appears.
  */
-export function useSessionResume(pageId: string, onUnconfirmed: () => void): void {
+export function useSessionResume(pageId: string, onPromptRaised: () => void): void {
   const { checklists } = useAppStores();
   const navigation = useNavigation();
 
   const resumeSession = useCallback(() => {
-    checklists.getState().resumeSession(pageId);
-    if (checklists.getState().sessions[pageId]?.needsConfirmation) onUnconfirmed();
-  }, [checklists, pageId, onUnconfirmed]);
+    if (checklists.getState().resumeSession(pageId)) onPromptRaised();
+  }, [checklists, pageId, onPromptRaised]);
 
   useFocusEffect(resumeSession);
   useAppStateListener((status) => {

@@ -1,6 +1,8 @@
 import { useCallback, useEffect, useState } from "react";
 
-import { closeIfCorrupt, startDatabase } from "../services/startup";
+import type { Database } from "../services/database";
+import { isFileCorrupt } from "../services/integrityChecks";
+import { startDatabase } from "../services/startup";
 import { type AppStores, createAppStores } from "../stores/appStores";
 import type { ContentBundle } from "../types/content";
 import type { DatabaseDriver, SqlConnection, StorageFault } from "../types/database";
@@ -9,13 +11,14 @@ import type { DatabaseDriver, SqlConnection, StorageFault } from "../types/datab
 export type StartupMode = "file" | "memory" | "reset";
 
 interface StartupState {
+  database?: Database;
   stores?: AppStores;
   fault?: StorageFault;
   failureCount: number;
   isStarting: boolean;
 }
 
-interface Startup extends StartupState {
+interface Startup extends Omit<StartupState, "database"> {
   restart(mode: StartupMode): void;
 }
 
@@ -33,17 +36,25 @@ export function useStartup(driver: DatabaseDriver, content: ContentBundle): Star
       const showFault = (fault: StorageFault): void =>
         setState((last) => ({ fault, failureCount: last.failureCount + 1, isStarting: false }));
 
-      void startDatabase(() => openConnection(driver, mode), content).then(async (result) => {
-        if ("fault" in result) return showFault(result.fault);
-        const stores = createAppStores(result.database, result.data, mode === "memory");
-        setState(({ failureCount }) => ({ stores, failureCount, isStarting: false }));
-        if (await closeIfCorrupt(result.database)) showFault("corrupt");
-      });
+      startDatabase(() => openConnection(driver, mode), content)
+        .then(async (result) => {
+          if ("fault" in result) return showFault(result.fault);
+          const { database, data } = result;
+          const stores = createAppStores(database, data, mode === "memory");
+          setState(({ failureCount }) => ({ database, stores, failureCount, isStarting: false }));
+          // This check reads every note, so it waits until the app is on screen.
+          if (await database.run(isFileCorrupt)) showFault("corrupt");
+        })
+        .catch(() => showFault("unavailable"));
     },
     [driver, content],
   );
 
   useEffect(() => startApp("file"), [startApp]);
+
+  // Closes after a late fault, and when Android recreates the activity and mounts the app again.
+  const { database } = state;
+  useEffect(() => () => void database?.run((connection) => connection.closeAsync()), [database]);
 
   return {
     ...state,

@@ -3,7 +3,6 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { type ReactElement, useMemo } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 
-import { APP_NAME } from "../components/content/Disclaimer";
 import { useAppStateListener } from "../hooks/useAppStateListener";
 import { useAppStores } from "../hooks/useAppStores";
 import { useTheme } from "../hooks/useTheme";
@@ -43,7 +42,7 @@ export function StackNavigator(): ReactElement {
   return (
     <NavigationContainer
       theme={theme}
-      documentTitle={{ formatter: () => APP_NAME }}
+      documentTitle={{ enabled: false }}
       onStateChange={expireSessions}
     >
       <Stack.Navigator

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 
 import { Icon, type IconName } from "../components/common/Icon";
 import { ThemedText } from "../components/common/ThemedText";
@@ -17,8 +17,17 @@ const TAB_ICONS: Record<keyof TabRoutes, { selected: IconName; unselected: IconN
   More: { selected: "grid", unselected: "grid-outline" },
 };
 
+// iOS has no trait for "tab", so VoiceOver would read one as plain text.
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { palette } = useTheme();
+  function handlePress(key: string, name: string): void {
+    // useScrollToTop listens for this event.
+    navigation.emit({ type: "tabPress", target: key, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
   const barStyle = {
     backgroundColor: palette.card,
     borderColor: palette.divider,
@@ -35,10 +44,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           return (
             <Touchable
               key={key}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={name}
               aria-selected={isSelected}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => handlePress(key, name)}
               style={styles.tab}
             >
               <View style={[styles.icon, isSelected && { backgroundColor: palette.accentTint }]}>

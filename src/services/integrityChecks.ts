@@ -21,6 +21,7 @@ export function hasCorruptionOutsideNotes(connection: SqlConnection): Promise<bo
   );
 }
 
-export function hasCorruptionInFile(connection: SqlConnection): Promise<boolean> {
-  return runQuickCheck(connection, "PRAGMA quick_check");
+/** An error other than corruption gives false: the app is already running on this file. */
+export function isFileCorrupt(connection: SqlConnection): Promise<boolean> {
+  return runQuickCheck(connection, "PRAGMA quick_check").catch(isCorruptionError);
 }

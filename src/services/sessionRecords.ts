@@ -13,7 +13,8 @@ interface SessionRow extends Pick<ChecklistSession, "id" | "startedAt" | "lastTo
 export async function selectSessions(connection: SqlConnection): Promise<SessionsByPageId> {
   const rows = await connection.getAllAsync<SessionRow>(
     `SELECT id, item_id AS pageId, started_at AS startedAt, last_touched_at AS lastTouchedAt,
-            needs_confirmation AS needsConfirmation, json_group_array(prompt_id) AS tickedIds
+            needs_confirmation AS needsConfirmation,
+            json_group_array(prompt_id ORDER BY ticks.rowid) AS tickedIds
      FROM checklist_sessions JOIN ticks ON session_id = id
      WHERE state = 'active' AND checked
      GROUP BY id`,
@@ -49,8 +50,8 @@ export async function writeSession(
      VALUES (?, ?, 'active', ?, ?, ?)`,
     [id, pageId, startedAt, lastTouchedAt, Number(needsConfirmation)],
   );
-  const tickRows = tickedIds.map((promptId) => ({ session_id: id, prompt_id: promptId }));
-  await insertRows(connection, "ticks", tickRows);
+  const tickRecords = tickedIds.map((promptId) => ({ session_id: id, prompt_id: promptId }));
+  await insertRows(connection, "ticks", tickRecords);
 }
 
 export async function deleteEndedSessions(connection: SqlConnection, now: number): Promise<void> {

@@ -11,11 +11,7 @@ import { selectBookmarks } from "./bookmarkRecords";
 import { selectContent } from "./contentRecords";
 import { seedContent, selectSeededVersion } from "./contentSeed";
 import { createDatabase, type Database, selectRow } from "./database";
-import {
-  hasCorruptionInFile,
-  hasCorruptionOutsideNotes,
-  isCorruptionError,
-} from "./integrityChecks";
+import { hasCorruptionOutsideNotes, isCorruptionError } from "./integrityChecks";
 import { migrateSchema, SCHEMA_VERSION } from "./migrations";
 import { selectDrafts, selectNoteSummaries } from "./noteRecords";
 import { selectPreferences } from "./preferenceRecords";
@@ -43,7 +39,7 @@ async function selectStoredData(connection: SqlConnection): Promise<StoredData> 
   };
 }
 
-/** Writes nothing until the schema version and the file's integrity have been checked. */
+/** Writes nothing until the schema version and every table but `notes` have been checked. */
 async function prepareDatabase(
   connection: SqlConnection,
   content: ContentBundle,
@@ -81,16 +77,4 @@ export async function startDatabase(
   } catch (error) {
     return classifyError(error);
   }
-}
-
-/**
- * Checks what start-up skipped, and closes the connection if it is corrupt. The check reads every
- * note, so it runs once the app is on screen.
- */
-export function closeIfCorrupt(database: Database): Promise<boolean> {
-  return database.run(async (connection) => {
-    const isCorrupt = await hasCorruptionInFile(connection).catch(isCorruptionError);
-    if (isCorrupt) await connection.closeAsync();
-    return isCorrupt;
-  });
 }

@@ -19,7 +19,29 @@ function runAction({ bookmarks, snackbar }, { type, pageId, index }) {
   if (type === "undo") snackbar.getState().undo();
 }
 
-it("stores the list on screen at positions 0 to n - 1 after any sequence of actions", async () => {
+/** The same actions on a plain array. */
+function computeExpectedPageIds(actions) {
+  const pageIds = [];
+  let deletion;
+  for (const { type, pageId, index } of actions) {
+    const currentIndex = pageIds.indexOf(pageId);
+    if (type === "add" && currentIndex === -1) {
+      pageIds.push(pageId);
+      if (deletion?.pageId === pageId) deletion = undefined;
+    } else if (type === "move" && currentIndex !== -1) {
+      pageIds.splice(index, 0, ...pageIds.splice(currentIndex, 1));
+    } else if (type === "delete" && currentIndex !== -1) {
+      pageIds.splice(currentIndex, 1);
+      deletion = { pageId, index: currentIndex };
+    } else if (type === "undo" && deletion) {
+      pageIds.splice(deletion.index, 0, deletion.pageId);
+      deletion = undefined;
+    }
+  }
+  return pageIds;
+}
+
+it("stores the expected order at positions 0 to n - 1 after any sequence of actions", async () => {
   jest.useFakeTimers();
   const driver = await createTestDriver();
   const { database, data } = await startDatabase(driver.openFile, BUNDLED_CONTENT);
@@ -31,11 +53,9 @@ it("stores the list on screen at positions 0 to n - 1 after any sequence of acti
       for (const action of actions) runAction(stores, action);
       await stores.pendingWrites.getState().flush();
 
-      const expectedRows = stores.bookmarks
-        .getState()
-        .bookmarks.map(({ pageId }, position) => ({ item_id: pageId, position }));
-      const rows = driver.select("SELECT item_id, position FROM bookmarks ORDER BY position");
-      expect(rows).toEqual(expectedRows);
+      expect(driver.select("SELECT item_id, position FROM bookmarks ORDER BY position")).toEqual(
+        computeExpectedPageIds(actions).map((pageId, position) => ({ item_id: pageId, position })),
+      );
     }),
   );
 });

@@ -9,7 +9,7 @@ import type { SnackbarMessage, SnackbarStore } from "./snackbarStore";
 export interface BookmarkState {
   bookmarks: Bookmark[];
   addBookmark(pageId: string): void;
-  deleteBookmark(pageId: string, undoTimeoutMs?: number): void;
+  deleteBookmark(pageId: string): void;
   /** Does nothing if the bookmark was deleted while it was being dragged. */
   moveBookmark(pageId: string, toIndex: number): void;
 }
@@ -54,14 +54,14 @@ export function createBookmarkStore(
         saveBookmarks([...get().bookmarks, { id: randomUUID(), pageId, createdAt: Date.now() }]);
       },
 
-      deleteBookmark(pageId, undoTimeoutMs) {
+      deleteBookmark(pageId) {
         const bookmark = findBookmark(pageId);
         if (!bookmark) return;
         const index = get().bookmarks.indexOf(bookmark);
         const message = { text: "Bookmark deleted", revert: () => saveBookmarkAt(bookmark, index) };
         lastDeletion = { pageId, message };
         saveBookmarks(getOtherBookmarks(pageId));
-        snackbar.getState().show(message, undoTimeoutMs);
+        snackbar.getState().show(message);
       },
 
       moveBookmark(pageId, toIndex) {

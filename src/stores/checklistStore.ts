@@ -18,8 +18,8 @@ export interface ChecklistState {
   clearSession(pageId: string): void;
   clearAllSessions(): void;
   expireSessions(): void;
-  /** Expires old sessions, and raises "Same patient?" if the session of `pageId` has been idle. */
-  resumeSession(pageId: string): void;
+  /** Expires old sessions. Returns true if it raised "Same patient?" for an idle `pageId`. */
+  resumeSession(pageId: string): boolean;
   /** Answers "Same patient?" with yes, which counts as touching the session. */
   confirmSession(pageId: string): void;
 }
@@ -73,11 +73,13 @@ export function createChecklistStore(
         get().expireSessions();
         const { sessions } = get();
         const session = sessions[pageId];
-        if (!session || !isSamePatientPromptDue(session, Date.now())) return;
+        if (!session || session.needsConfirmation) return false;
+        if (!isSamePatientPromptDue(session, Date.now())) return false;
         // Viewing writes nothing. The flag is stored with the next tick, which resets the idle time.
         set({
           sessions: replaceSession(sessions, pageId, { ...session, needsConfirmation: true }),
         });
+        return true;
       },
 
       confirmSession(pageId) {

@@ -24,7 +24,7 @@ export interface NoteState extends NoteLists {
   /** Resolves after the commit. Saving the same `draft.id` again updates that note. */
   saveNote(draft: NoteDraft): Promise<void>;
   /** Resolves after the commit. Undo restores the note and its draft. */
-  deleteNote(noteId: string, undoTimeoutMs?: number): Promise<void>;
+  deleteNote(noteId: string): Promise<void>;
   saveDraft(draft: NoteDraft): void;
   deleteDraft(noteId: string): void;
 }
@@ -52,19 +52,19 @@ export function createNoteStore(
       pendingWrites.getState().submit({ key, subject: "notes", run });
     }
 
-    function listNote(note: Note): void {
+    function upsertSummary(note: Note): void {
       const summaries = [summarizeNote(note), ...excludeId(get().summaries, note.id)];
       set({ summaries: summaries.sort((left, right) => right.updatedAt - left.updatedAt) });
     }
 
     /** Removes the draft from memory after a transaction has deleted its row. */
-    function unlistDraft(noteId: string): void {
+    function removeDraftFromState(noteId: string): void {
       pendingWrites.getState().cancel(getDraftKey(noteId));
       set({ drafts: excludeId(get().drafts, noteId) });
     }
 
     function restoreNote(note: Note, draft: NoteDraft | undefined): void {
-      listNote(note);
+      upsertSummary(note);
       submitWrite(getNoteKey(note.id), (connection) => writeNote(connection, note));
       if (draft) get().saveDraft(draft);
     }
@@ -87,11 +87,11 @@ export function createNoteStore(
           await writeNote(connection, note);
           await deleteDraftRecord(connection, note.id);
         });
-        unlistDraft(note.id);
-        listNote(note);
+        removeDraftFromState(note.id);
+        upsertSummary(note);
       },
 
-      async deleteNote(noteId, undoTimeoutMs) {
+      async deleteNote(noteId) {
         const note = await database.transact(async (connection) => {
           const storedNote = await selectNote(connection, noteId);
           await deleteNoteRecord(connection, noteId);
@@ -100,11 +100,11 @@ export function createNoteStore(
         });
         const draft = findDraft(noteId);
         pendingWrites.getState().cancel(getNoteKey(noteId));
-        unlistDraft(noteId);
+        removeDraftFromState(noteId);
         set({ summaries: excludeId(get().summaries, noteId) });
         if (!note) return;
         const revert = (): void => restoreNote(note, draft);
-        snackbar.getState().show({ text: "Note deleted", revert }, undoTimeoutMs);
+        snackbar.getState().show({ text: "Note deleted", revert });
       },
 
       saveDraft(typedDraft) {

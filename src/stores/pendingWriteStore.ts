@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from "zustand";
 
 import type { Database } from "../services/database";
-import type { DatabaseTask } from "../types/database";
+import type { DatabaseTask, SqlConnection } from "../types/database";
 
 /** Named as the user reads it in "Your ticks aren’t saved yet." */
 export type WriteSubject = "ticks" | "bookmarks" | "notes" | "settings";
@@ -33,6 +33,13 @@ export function createPendingWriteStore(database: Database): PendingWriteStore {
     ...new Set([...writesByKey.values()].map((write) => write.subject)),
   ];
 
+  /** Reads the writes when its turn in the queue comes, so that one cancelled since never runs. */
+  async function runPendingWrites(connection: SqlConnection): Promise<PendingWrite[]> {
+    const batch = [...writesByKey.values()];
+    for (const write of batch) await write.run(connection);
+    return batch;
+  }
+
   return createStore<PendingWriteState>((set, get) => ({
     unsavedSubjects: [],
 
@@ -42,20 +49,16 @@ export function createPendingWriteStore(database: Database): PendingWriteStore {
     },
 
     async flush() {
-      const batch = [...writesByKey.values()];
-      if (batch.length === 0) return;
+      if (writesByKey.size === 0) return;
       try {
-        await database.transact(async (connection) => {
-          for (const write of batch) await write.run(connection);
-        });
+        const batch = await database.transact(runPendingWrites);
+        for (const write of batch) {
+          if (writesByKey.get(write.key) === write) writesByKey.delete(write.key);
+        }
+        set({ unsavedSubjects: [] });
       } catch {
         set({ unsavedSubjects: getPendingSubjects() });
-        return;
       }
-      for (const write of batch) {
-        if (writesByKey.get(write.key) === write) writesByKey.delete(write.key);
-      }
-      set({ unsavedSubjects: [] });
     },
 
     cancel(key) {

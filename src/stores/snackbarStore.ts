@@ -1,9 +1,11 @@
 import { createStore, type StoreApi } from "zustand";
 
-export const SNACKBAR_TIMEOUT_MS = 5000;
+import { isScreenReaderOn } from "../services/screenReader";
 
-/** Gives a screen-reader user time to reach Undo. */
-export const ASSISTED_UNDO_TIMEOUT_MS = 20_000;
+/** A confirmation covers a row of the page, so it leaves sooner than an error or an Undo. */
+const CONFIRMATION_TIMEOUT_MS = 3000;
+const ACTION_TIMEOUT_MS = 5000;
+const SCREEN_READER_TIMEOUT_MS = 20_000;
 
 export interface SnackbarMessage {
   text: string;
@@ -15,7 +17,7 @@ export interface SnackbarMessage {
 export interface SnackbarState {
   message: SnackbarMessage | undefined;
   /** Replaces the current message, and with it any pending undo. */
-  show(message: SnackbarMessage, timeoutMs?: number): void;
+  show(message: SnackbarMessage): void;
   dismiss(): void;
   undo(): void;
 }
@@ -25,24 +27,38 @@ export type SnackbarStore = StoreApi<SnackbarState>;
 export function createSnackbarStore(): SnackbarStore {
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  return createStore<SnackbarState>((set, get) => ({
-    message: undefined,
-
-    show(message, timeoutMs = SNACKBAR_TIMEOUT_MS) {
+  return createStore<SnackbarState>((set, get) => {
+    function restartTimer(timeoutMs: number): void {
       clearTimeout(timer);
       timer = setTimeout(get().dismiss, timeoutMs);
-      set({ message });
-    },
+    }
 
-    dismiss() {
-      clearTimeout(timer);
-      set({ message: undefined });
-    },
+    async function extendForScreenReader(message: SnackbarMessage): Promise<void> {
+      const isExtended = (await isScreenReaderOn()) && get().message === message;
+      if (isExtended) restartTimer(SCREEN_READER_TIMEOUT_MS);
+    }
 
-    undo() {
-      const { message, dismiss } = get();
-      dismiss();
-      message?.revert?.();
-    },
-  }));
+    return {
+      message: undefined,
+
+      show(message) {
+        set({ message });
+        restartTimer(
+          message.revert || message.isError ? ACTION_TIMEOUT_MS : CONFIRMATION_TIMEOUT_MS,
+        );
+        if (message.revert) void extendForScreenReader(message);
+      },
+
+      dismiss() {
+        clearTimeout(timer);
+        set({ message: undefined });
+      },
+
+      undo() {
+        const { message, dismiss } = get();
+        dismiss();
+        message?.revert?.();
+      },
+    };
+  });
 }

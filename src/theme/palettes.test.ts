@@ -1,10 +1,10 @@
 import { hueSchema } from "../schemas/contentSchema";
 import { createTint, PALETTES } from "./palettes";
 
-const GROUNDS = ["background", "card", "raised", "accentTint"];
+const BACKGROUNDS = ["background", "card", "raised", "accentTint"];
 
 const TEXT_PAIRS = [
-  ...["text", "secondary"].flatMap((color) => GROUNDS.map((ground) => [color, ground])),
+  ...["text", "secondary"].flatMap((color) => BACKGROUNDS.map((background) => [color, background])),
   ["accent", "background"],
   ["accent", "card"],
   ["danger", "background"],
@@ -34,11 +34,11 @@ function parseChannels(color) {
   return color.match(/\w\w/g).map((hex) => parseInt(hex, 16) / 255);
 }
 
-/** Composites `color`, which may have an alpha channel, over the opaque `ground`. */
-function blendColors(color, ground) {
+/** Composites `color`, which may have an alpha channel, over the opaque `background`. */
+function blendColors(color, background) {
   const [red, green, blue, alpha = 1] = parseChannels(color);
   return [red, green, blue].map(
-    (channel, index) => channel * alpha + parseChannels(ground)[index] * (1 - alpha),
+    (channel, index) => channel * alpha + parseChannels(background)[index] * (1 - alpha),
   );
 }
 
@@ -49,9 +49,9 @@ function getLuminance(channels) {
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 
-/** The WCAG contrast ratio of `color` on `fill`, which lies on `ground`. */
-function getContrast(color, fill, ground = fill) {
-  const luminances = [parseChannels(color), blendColors(fill, ground)].map(getLuminance);
+/** The WCAG contrast ratio of `color` on `fill`, which lies on `background`. */
+function getContrast(color, fill, background = fill) {
+  const luminances = [parseChannels(color), blendColors(fill, background)].map(getLuminance);
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
@@ -60,16 +60,16 @@ it("computes 21:1 for black on white", () => {
 });
 
 describe.each(Object.entries(PALETTES))("the %s palette", (_scheme, palette) => {
-  it.each(TEXT_PAIRS)("has 7:1 for %s text on %s", (color, ground) => {
-    expect(getContrast(palette[color], palette[ground])).toBeGreaterThanOrEqual(7);
+  it.each(TEXT_PAIRS)("has 7:1 for %s text on %s", (color, background) => {
+    expect(getContrast(palette[color], palette[background])).toBeGreaterThanOrEqual(7);
   });
 
-  it.each(TINTED_PAIRS)("has 4.5:1 for a tinted %s label on %s", (hue, ground) => {
-    const contrast = getContrast(palette[hue], createTint(palette[hue]), palette[ground]);
+  it.each(TINTED_PAIRS)("has 4.5:1 for a tinted %s label on %s", (hue, background) => {
+    const contrast = getContrast(palette[hue], createTint(palette[hue]), palette[background]);
     expect(contrast).toBeGreaterThanOrEqual(4.5);
   });
 
-  it.each(GROUNDS)("has 3:1 for an outline on %s", (ground) => {
-    expect(getContrast(palette.outline, palette[ground])).toBeGreaterThanOrEqual(3);
+  it.each(BACKGROUNDS)("has 3:1 for an outline on %s", (background) => {
+    expect(getContrast(palette.outline, palette[background])).toBeGreaterThanOrEqual(3);
   });
 });

@@ -52,7 +52,7 @@ const LIGHT_PALETTE: Palette = {
 
 export const PALETTES: Record<ColorScheme, Palette> = { dark: DARK_PALETTE, light: LIGHT_PALETTE };
 
-/** Returns the `#RRGGBB` `color` at 12% opacity, as a ground for a label of that colour. */
+/** Returns the `#RRGGBB` `color` at 12% opacity, as a background for a label of that colour. */
 export function createTint(color: string): string {
   return `${color}1F`;
 }

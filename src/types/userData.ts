@@ -5,6 +5,7 @@ export interface ChecklistSession {
   id: string;
   startedAt: number;
   lastTouchedAt: number;
+  /** Oldest tick first. */
   tickedIds: readonly string[];
   /** True while "Same patient?" is unanswered. */
   needsConfirmation: boolean;

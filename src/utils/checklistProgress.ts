@@ -51,10 +51,18 @@ export function countProgress(
 }
 
 /** Returns the ids of the pathways that hold a tick, in page order. */
-export function getStartedPathwayIds(page: PageDefinition, tickedIds: readonly string[]): string[] {
+function getStartedPathwayIds(page: PageDefinition, tickedIds: readonly string[]): string[] {
   return (page.pathways ?? [])
     .map((pathway) => pathway.id)
     .filter((id) => countProgress(getPathwaySections(page, id), tickedIds).tickedCount > 0);
+}
+
+/** Returns the pathway of the latest tick, or else the first. */
+export function getInitialPathwayId(
+  page: PageDefinition,
+  tickedIds: readonly string[],
+): string | undefined {
+  return getStartedPathwayIds(page, tickedIds.slice(-1))[0] ?? page.pathways?.[0]?.id;
 }
 
 /** Counts a whole page, leaving out the pathways that hold no tick. */

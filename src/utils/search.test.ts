@@ -96,6 +96,10 @@ describe("when nothing matches", () => {
     expect(findTitles("bad chest pain today", index)).toEqual(["Chest pain", "Pain"]);
   });
 
+  it("does not find a term by a generic word alone", () => {
+    expect(findTitles("Homans sign", createTitleIndex("Battle’s sign"))).toEqual([]);
+  });
+
   it("finds a term that has half of the query's words", () => {
     const index = createTitleIndex("Abdominal pain");
     expect(findTitles("abdominal cramps", index)).toEqual(["Abdominal pain"]);

@@ -6,6 +6,9 @@ const MIN_TYPO_LENGTH = 5;
 /** Words that agree in this many letters count as forms of one word, such as -ing and -ion. */
 const STEM_LENGTH = 7;
 
+/** On their own these say nothing about the page: "Homans sign" must not find Battle's sign. */
+const GENERIC_WORDS = ["pain", "sign", "syndrome", "test", "triad"];
+
 export type Matcher = (query: SearchText, term: SearchText) => boolean;
 
 /** Whether every word of `query` matches some word of `term`, in any order. */
@@ -48,7 +51,10 @@ export const matchWithTypos: Matcher = (query, term) =>
 export const matchHalfOfWords: Matcher = (query, term) => {
   const termStems = term.words.map((word) => word.slice(0, STEM_LENGTH));
   const sharedWords = query.words.filter(
-    (word) => word.length >= MIN_SUBSTRING_LENGTH && termStems.includes(word.slice(0, STEM_LENGTH)),
+    (word) =>
+      word.length >= MIN_SUBSTRING_LENGTH &&
+      !GENERIC_WORDS.includes(word) &&
+      termStems.includes(word.slice(0, STEM_LENGTH)),
   );
   return sharedWords.length >= query.words.length / 2;
 };

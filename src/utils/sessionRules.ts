@@ -3,7 +3,7 @@ import moment from "moment";
 import type { ChecklistSession, SessionsByPageId } from "../types/userData";
 
 export const SESSION_EXPIRY_MS = moment.duration(12, "hours").asMilliseconds();
-export const SAME_PATIENT_PROMPT_MS = moment.duration(20, "minutes").asMilliseconds();
+const SAME_PATIENT_PROMPT_MS = moment.duration(20, "minutes").asMilliseconds();
 
 /** The absolute value makes a clock that was set back count by the size of the difference. */
 function getIdleMs(session: ChecklistSession, now: number): number {

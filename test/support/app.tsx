@@ -3,6 +3,7 @@ import { AppState } from "react-native";
 
 import { App } from "../../App";
 import { BUNDLED_CONTENT } from "../../src/content";
+import { createNamePattern } from "./namePattern";
 import { createTestDriver } from "./testDriver";
 
 export const MINUTE_MS = 60_000;
@@ -10,6 +11,8 @@ export const HOUR_MS = 60 * MINUTE_MS;
 
 /** 02:14 in Adelaide. */
 export const START_TIME = Date.parse("2027-01-10T02:14:00+10:30");
+
+const TAB_NAMES = ["Cases", "Exam", "ECG", "Signs", "More"];
 
 const appStateListeners = new Set();
 
@@ -58,11 +61,6 @@ export async function launchApp() {
   await renderApp(driver);
   await pressButton("I understand");
   return driver;
-}
-
-/** Matches an accessible name that is `label`, alone or followed by detail. */
-function createNamePattern(label) {
-  return new RegExp(`^${label.replace(/[.*+?^${}()|[\]\\]/g, "\\$&")}($|,| \\()`);
 }
 
 export function queryControls(role, label) {
@@ -114,7 +112,9 @@ export function getTickedNames() {
 }
 
 export function getButtonNames() {
-  return screen.getAllByRole("button").map(getName);
+  const buttons = screen.getAllByRole("button");
+  // On iOS the tabs are buttons too.
+  return buttons.map(getName).filter((name) => !TAB_NAMES.includes(name));
 }
 
 export function getHeadings() {
@@ -129,7 +129,7 @@ export function getVisibleTexts() {
 /** Returns to the tabs, opens `tab`, then presses each of `labels` in turn. */
 export async function navigateTo(tab, ...labels) {
   while (queryButton("Back")) await pressButton("Back");
-  await pressControl(getControl("tab", tab));
+  await pressControl(screen.getAllByLabelText(tab).at(-1));
   await pressButton(...labels);
 }
 

@@ -1,5 +1,5 @@
 import * as fc from "fast-check";
-import { Dimensions } from "react-native";
+import { AccessibilityInfo, Dimensions } from "react-native";
 
 fc.configureGlobal({ seed: 20270110 });
 
@@ -20,10 +20,13 @@ jest.mock("expo-haptics", () => ({
   impactAsync: jest.fn(),
   performAndroidHapticsAsync: jest.fn(),
 }));
+jest.mock("expo-navigation-bar", () => ({ NavigationBar: () => null }));
 jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock("expo-constants", () => ({ expoConfig: jest.requireActual("../../app.json").expo }));
 
-Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
-
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  jest.clearAllMocks();
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
+  AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(false);
+});

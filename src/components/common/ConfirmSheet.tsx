@@ -47,6 +47,7 @@ export function ConfirmSheet({
       <View style={[styles.overlay, { backgroundColor: palette.scrim, paddingTop: insets.top }]}>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onCancel} />
         <View
+          accessibilityViewIsModal
           onAccessibilityEscape={onCancel}
           style={[
             styles.sheet,

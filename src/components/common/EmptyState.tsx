@@ -16,7 +16,7 @@ export function EmptyState({ icon, message }: EmptyStateProps): ReactElement {
   const { isShort } = useTheme();
 
   return (
-    <ScrollView contentContainerStyle={[styles.content, !isShort && styles.lowered]}>
+    <ScrollView contentContainerStyle={[styles.content, !isShort && styles.topSpacing]}>
       <IconBadge icon={icon} color="accent" size={isShort ? 64 : 96} />
       <ThemedText color="secondary" style={styles.message}>
         {message}
@@ -27,6 +27,6 @@ export function EmptyState({ icon, message }: EmptyStateProps): ReactElement {
 
 const styles = StyleSheet.create({
   content: { alignItems: "center", gap: SPACE.lg, padding: SPACE.xl },
-  lowered: { paddingTop: 96 },
+  topSpacing: { paddingTop: 96 },
   message: { maxWidth: 300, textAlign: "center" },
 });

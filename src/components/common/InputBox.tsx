@@ -58,6 +58,7 @@ const styles = StyleSheet.create({
     minHeight: TARGET_SIZE.control,
     paddingHorizontal: SPACE.md + 2,
     paddingVertical: SPACE.md,
+    // The border of the box is the focus indicator.
     outlineStyle: "solid",
     outlineWidth: 0,
   },

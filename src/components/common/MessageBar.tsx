@@ -31,7 +31,8 @@ interface MessageBarProps {
 export function MessageBar({ tone, message, action, style }: MessageBarProps): ReactElement {
   const { palette, isNarrow } = useTheme();
   const { fill, color, icon } = TONE_STYLES[tone];
-  useAnnouncement(message);
+  // A warning is a standing notice, which would be announced again on every screen.
+  useAnnouncement(tone === "warning" ? undefined : message);
 
   return (
     <View role="alert" style={[styles.bar, { backgroundColor: palette[fill] }, style]}>

@@ -34,7 +34,7 @@ export function MessageScreen({
   return (
     <Screen>
       <ScreenScroll>
-        <View style={[styles.badge, !isShort && styles.lowered]}>
+        <View style={[styles.badge, !isShort && styles.topSpacing]}>
           <IconBadge icon={icon} color={hue} size={72} />
         </View>
         <DisplayTitle title={title} />
@@ -50,6 +50,6 @@ export function MessageScreen({
 
 const styles = StyleSheet.create({
   badge: { padding: SPACE.xs },
-  lowered: { marginTop: SPACE.xl },
+  topSpacing: { marginTop: SPACE.xl },
   message: { paddingHorizontal: SPACE.xs, paddingBottom: SPACE.md },
 });

@@ -53,15 +53,17 @@ export function RowContent({
   );
 }
 
+export const ROW_LAYOUT = {
+  flexDirection: "row",
+  alignItems: "center",
+  gap: SPACE.md,
+  minHeight: TARGET_SIZE.row,
+  paddingHorizontal: SPACE.lg,
+  paddingVertical: SPACE.sm + 2,
+} as const;
+
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACE.md,
-    minHeight: TARGET_SIZE.row,
-    paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.sm + 2,
-  },
+  row: ROW_LAYOUT,
   paragraph: { alignItems: "flex-start", paddingVertical: SPACE.md + 2 },
   text: { flex: 1 },
 });

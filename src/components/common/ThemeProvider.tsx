@@ -1,3 +1,4 @@
+import { NavigationBar } from "expo-navigation-bar";
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { type ReactElement, type ReactNode, useEffect, useMemo } from "react";
@@ -32,7 +33,7 @@ export function ThemeProvider({
     [scheme, textScale, isNarrow, isShort],
   );
 
-  // The keyboard and the system bars follow this override. react-native-web has no such method.
+  // The keyboard and NavigationBar follow this override. react-native-web has no such method.
   useEffect(() => {
     Appearance.setColorScheme?.(choice === "system" ? "unspecified" : choice);
   }, [choice]);
@@ -44,6 +45,7 @@ export function ThemeProvider({
   return (
     <ThemeContext value={theme}>
       <StatusBar style={scheme === "dark" ? "light" : "dark"} />
+      <NavigationBar style="auto" />
       {children}
     </ThemeContext>
   );

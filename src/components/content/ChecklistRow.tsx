@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { SPACE, TARGET_SIZE } from "../../theme/metrics";
+import { ROW_LAYOUT } from "../common/RowContent";
 import { ThemedText } from "../common/ThemedText";
 import { PromptCheckbox, type TickableProps } from "./PromptCheckbox";
 import { TickBox } from "./TickBox";
@@ -18,13 +18,6 @@ export function ChecklistRow(props: TickableProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACE.md,
-    minHeight: TARGET_SIZE.row,
-    paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.sm + 2,
-  },
+  row: ROW_LAYOUT,
   text: { flex: 1 },
 });

@@ -3,9 +3,6 @@ import type { ReactElement } from "react";
 import { RowContent } from "../common/RowContent";
 import { RowGroup } from "../common/RowGroup";
 
-export const APP_NAME = "Paramedic Case Card";
-export const APP_PURPOSE = "A memory aid for what to ask, examine and record.";
-
 export function Disclaimer(): ReactElement {
   return (
     <RowGroup>

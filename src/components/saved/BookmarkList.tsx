@@ -1,6 +1,7 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useRef } from "react";
 import { StyleSheet } from "react-native";
 import DraggableFlatList, { type RenderItemParams } from "react-native-draggable-flatlist";
+import type { SharedValue } from "react-native-reanimated";
 
 import type { Page } from "../../types/content";
 import type { Bookmark } from "../../types/userData";
@@ -19,7 +20,6 @@ interface BookmarkListProps {
   onOpen(pageId: string): void;
   onMove(pageId: string, toIndex: number): void;
   onDelete(pageId: string): void;
-  onScreenReaderDelete(pageId: string): void;
 }
 
 export function BookmarkList({
@@ -28,8 +28,15 @@ export function BookmarkList({
   onOpen,
   onMove,
   onDelete,
-  onScreenReaderDelete,
 }: BookmarkListProps): ReactElement {
+  const dragOffsetRef = useRef<SharedValue<number>>(undefined);
+
+  /** The library keeps the offset of its last pan, which would displace the next row to lift. */
+  function startDrag(drag: () => void): void {
+    dragOffsetRef.current?.set(0);
+    drag();
+  }
+
   function renderBookmark({ item, isActive, drag }: RenderItemParams<Bookmark>): ReactElement {
     const { pageId } = item;
     const index = bookmarks.indexOf(item);
@@ -43,7 +50,7 @@ export function BookmarkList({
     if (!isLast) {
       actions.push({ name: "moveDown", label: "Move down", run: () => onMove(pageId, index + 1) });
     }
-    actions.push({ name: "delete", label: "Delete", run: () => onScreenReaderDelete(pageId) });
+    actions.push({ name: "delete", label: "Delete", run: () => onDelete(pageId) });
 
     return (
       <RowCell isFirst={isFirst} isLast={isLast} isLifted={isActive}>
@@ -55,7 +62,7 @@ export function BookmarkList({
               actions={actions}
               onOpen={() => !isSwiping && onOpen(pageId)}
               onDelete={() => onDelete(pageId)}
-              onDragStart={drag}
+              onDragStart={() => startDrag(drag)}
             />
           )}
         />
@@ -69,6 +76,9 @@ export function BookmarkList({
       keyExtractor={(bookmark) => bookmark.id}
       renderItem={renderBookmark}
       activationDistance={DRAG_ACTIVATION_DISTANCE}
+      onAnimValInit={({ touchTranslate }) => {
+        dragOffsetRef.current = touchTranslate;
+      }}
       onDragEnd={({ data, from, to }) => {
         const movedBookmark = data[to];
         if (movedBookmark && from !== to) onMove(movedBookmark.pageId, to);

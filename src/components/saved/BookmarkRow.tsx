@@ -68,5 +68,6 @@ export function BookmarkRow({
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", paddingRight: SPACE.xs },
   content: { flex: 1 },
+  // touchAction stops a browser from scrolling in place of the drag. A phone ignores it.
   handle: { alignSelf: "stretch", borderRadius: 0, touchAction: "none" },
 });

@@ -1,6 +1,5 @@
 import { type ReactElement, useMemo, useState } from "react";
 
-import { ScreenScroll } from "../../components/common/Screen";
 import { TabHeader } from "../../components/common/TabHeader";
 import { TitledGroup } from "../../components/common/TitledGroup";
 import { useAppStores } from "../../hooks/useAppStores";
@@ -9,6 +8,7 @@ import { DraftList } from "../shared/DraftList";
 import { PageList } from "../shared/PageList";
 import { PageSearch } from "../shared/PageSearch";
 import { ScreenFrame } from "../shared/ScreenFrame";
+import { TabScroll } from "../shared/TabScroll";
 import { InProgressList } from "./InProgressList";
 import { NewJobButton } from "./NewJobButton";
 
@@ -22,7 +22,7 @@ export function CasesScreen(): ReactElement {
   return (
     <ScreenFrame isAboveTabBar header={<TabHeader title="Cases" action={newJobButton} />}>
       <PageSearch key={jobKey} label="Search complaints" pages={cases}>
-        <ScreenScroll>
+        <TabScroll>
           <DraftList />
           <InProgressList />
           {groupByCategory(cases, content.categories).map(({ title, category, pages }) => (
@@ -36,7 +36,7 @@ export function CasesScreen(): ReactElement {
               <PageList pages={pages} hasIcons={false} />
             </TitledGroup>
           ))}
-        </ScreenScroll>
+        </TabScroll>
       </PageSearch>
     </ScreenFrame>
   );

@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { RowChevron } from "../../components/common/LinkRow";
-import { ScreenScroll } from "../../components/common/Screen";
 import { Surface } from "../../components/common/Surface";
 import { TabHeader } from "../../components/common/TabHeader";
 import { ThemedText } from "../../components/common/ThemedText";
@@ -14,6 +13,7 @@ import { usePushScreen } from "../../hooks/usePushScreen";
 import type { Page, Section } from "../../types/content";
 import { PageList } from "../shared/PageList";
 import { ScreenFrame } from "../shared/ScreenFrame";
+import { TabScroll } from "../shared/TabScroll";
 
 function findLeadGrid(page: Page): Section | undefined {
   return page.sections.find((section) => section.layout === "lead-grid");
@@ -45,11 +45,11 @@ export function EcgScreen(): ReactElement {
 
   return (
     <ScreenFrame isAboveTabBar header={<TabHeader title="ECG" />}>
-      <ScreenScroll>
+      <TabScroll>
         {gridPage && <LeadGridLink page={gridPage} />}
         <PageList pages={pages.filter((page) => page !== gridPage)} />
         <GuidanceFootnote />
-      </ScreenScroll>
+      </TabScroll>
     </ScreenFrame>
   );
 }

@@ -6,9 +6,10 @@ import { RowGroup } from "../../components/common/RowGroup";
 import { ScreenScroll } from "../../components/common/Screen";
 import { StackHeader } from "../../components/common/StackHeader";
 import { TitledGroup } from "../../components/common/TitledGroup";
-import { APP_NAME, APP_PURPOSE, Disclaimer } from "../../components/content/Disclaimer";
+import { Disclaimer } from "../../components/content/Disclaimer";
 import { ValueRow } from "../../components/content/ValueRow";
 import { useAppStores } from "../../hooks/useAppStores";
+import { APP_NAME, APP_PURPOSE } from "../../utils/appIdentity";
 import { formatIsoDate } from "../../utils/displayText";
 import { ScreenFrame } from "../shared/ScreenFrame";
 

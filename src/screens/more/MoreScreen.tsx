@@ -6,7 +6,6 @@ import { Footnote } from "../../components/common/Footnote";
 import { LinkRow } from "../../components/common/LinkRow";
 import { LinkTile } from "../../components/common/LinkTile";
 import { RowGroup } from "../../components/common/RowGroup";
-import { ScreenScroll } from "../../components/common/Screen";
 import { TabHeader } from "../../components/common/TabHeader";
 import { useAppStores } from "../../hooks/useAppStores";
 import { usePushScreen } from "../../hooks/usePushScreen";
@@ -14,6 +13,7 @@ import { useTheme } from "../../hooks/useTheme";
 import { SPACE } from "../../theme/metrics";
 import { formatCount } from "../../utils/displayText";
 import { ScreenFrame } from "../shared/ScreenFrame";
+import { TabScroll } from "../shared/TabScroll";
 
 export function MoreScreen(): ReactElement {
   const { content, bookmarks, notes } = useAppStores();
@@ -24,7 +24,7 @@ export function MoreScreen(): ReactElement {
 
   return (
     <ScreenFrame isAboveTabBar header={<TabHeader title="More" />}>
-      <ScreenScroll>
+      <TabScroll>
         <View style={[styles.tiles, !isNarrow && styles.sideBySide]}>
           {content.getPages("handover").map((page) => (
             <LinkTile
@@ -71,7 +71,7 @@ export function MoreScreen(): ReactElement {
           icon="lock-closed-outline"
           text="Works offline. The app sends nothing anywhere."
         />
-      </ScreenScroll>
+      </TabScroll>
     </ScreenFrame>
   );
 }

@@ -62,11 +62,9 @@ describe("text size", () => {
   });
 
   it("is capped at double together with the system font scale", async () => {
-    const originalWindow = Dimensions.get("window");
-    act(() => Dimensions.set({ window: { ...originalWindow, fontScale: 3 } }));
+    act(() => Dimensions.set({ window: { ...Dimensions.get("window"), fontScale: 3 } }));
     await selectSegment("160%");
     expect(screen.getByText("Appearance")).toHaveStyle({ fontSize: 34 });
-    act(() => Dimensions.set({ window: originalWindow }));
   });
 });
 

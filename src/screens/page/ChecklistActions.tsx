@@ -1,46 +1,16 @@
-import { type ReactElement, useDeferredValue } from "react";
+import type { ReactElement } from "react";
 
 import { ActionBar } from "../../components/common/ActionBar";
 import { Button } from "../../components/common/Button";
 import { ButtonRow } from "../../components/common/ButtonRow";
 import { useAppStores } from "../../hooks/useAppStores";
-import { useCopyText } from "../../hooks/useCopyText";
-import { useSession, useTickedIds } from "../../hooks/useSession";
-import { type Checklist, getUntickedPrompts } from "../../utils/checklistProgress";
-import { formatUntickedText } from "../../utils/copyText";
-import { formatCount } from "../../utils/displayText";
+import { useSession } from "../../hooks/useSession";
+import type { Checklist } from "../../utils/checklistProgress";
+import { CopyUntickedButton } from "./CopyUntickedButton";
 import { ResetButton } from "./ResetButton";
 
 interface ChecklistActionsProps {
   checklist: Checklist;
-}
-
-function CopyUntickedButton({ checklist }: ChecklistActionsProps): ReactElement {
-  const { checklists } = useAppStores();
-  const copyText = useCopyText();
-  const { page, sections } = checklist;
-  const untickedCount = useDeferredValue(
-    useTickedIds(page.id, (ids) => getUntickedPrompts(sections, ids).length),
-  );
-
-  function handleCopy(): Promise<void> {
-    checklists.getState().expireSessions();
-    const tickedIds = checklists.getState().sessions[page.id]?.tickedIds ?? [];
-    const copiedCount = getUntickedPrompts(sections, tickedIds).length;
-    const text = formatUntickedText(page.title, sections, tickedIds);
-    return copyText(text, `Copied ${formatCount(copiedCount, "item")}`);
-  }
-
-  // On an exam page, the template's Copy is the primary action.
-  return (
-    <Button
-      label={`Copy unticked (${untickedCount})`}
-      icon="copy-outline"
-      variant={page.kind === "case" ? "primary" : "secondary"}
-      disabled={untickedCount === 0}
-      onPress={handleCopy}
-    />
-  );
 }
 
 function FinishButton({ checklist: { page } }: ChecklistActionsProps): ReactElement {

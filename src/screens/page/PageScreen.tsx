@@ -10,7 +10,7 @@ import { useSectionScroll } from "../../hooks/useSectionScroll";
 import { useSessionResume } from "../../hooks/useSessionResume";
 import { useTheme } from "../../hooks/useTheme";
 import type { StackScreenProps } from "../../types/routes";
-import { createChecklist, getStartedPathwayIds } from "../../utils/checklistProgress";
+import { createChecklist, getInitialPathwayId } from "../../utils/checklistProgress";
 import { ScreenFrame } from "../shared/ScreenFrame";
 import { ScreenWakeLock } from "../shared/ScreenWakeLock";
 import { ChecklistActions } from "./ChecklistActions";
@@ -32,7 +32,7 @@ export function PageScreen({ route }: StackScreenProps<"Page">): ReactElement {
 
   const [pathwayId, setPathwayId] = useState(() => {
     const tickedIds = checklists.getState().sessions[page.id]?.tickedIds ?? [];
-    return getStartedPathwayIds(page, tickedIds)[0] ?? page.pathways?.[0]?.id;
+    return getInitialPathwayId(page, tickedIds);
   });
   const checklist = useMemo(() => createChecklist(page, pathwayId), [page, pathwayId]);
   const { hiddenIds, toggleHidden } = useHiddenPrompts(page.id);

@@ -7,7 +7,7 @@ import { useSession } from "../../hooks/useSession";
 import { useTheme } from "../../hooks/useTheme";
 import { SPACE } from "../../theme/metrics";
 import { getTextMetrics } from "../../theme/textStyles";
-import { type Checklist, getUntickedPrompts } from "../../utils/checklistProgress";
+import { type Checklist, countProgress } from "../../utils/checklistProgress";
 import { formatClockTime, formatTimeAgo } from "../../utils/displayText";
 
 interface SessionStatusProps {
@@ -21,9 +21,10 @@ export function SessionStatus({ checklist, children }: SessionStatusProps): Reac
   const { textScale, isNarrow } = useTheme();
   const now = useNow();
   const status = useSession(checklist.page.id, (session) => {
-    if (!session) return "Not started";
+    const { tickedCount, totalCount } = countProgress(checklist.sections, session?.tickedIds ?? []);
+    if (!session || tickedCount === 0) return "Not started";
     const startTime = formatClockTime(session.startedAt);
-    return getUntickedPrompts(checklist.sections, session.tickedIds).length === 0
+    return tickedCount === totalCount
       ? `All ticked · started ${startTime}`
       : `Started ${startTime} · ${formatTimeAgo(session.startedAt, now)}`;
   });

@@ -68,7 +68,8 @@ describe("ticking", () => {
 
   it("shows a tick before the database has been written", async () => {
     fireEvent.press(getControl("checkbox", SWEATING));
-    expect([getTickedNames(), driver.select("SELECT * FROM ticks")]).toEqual([[SWEATING], []]);
+    expect(driver.select("SELECT * FROM ticks")).toEqual([]);
+    expect(getTickedNames()).toEqual([SWEATING]);
     await advanceTimers();
   });
 

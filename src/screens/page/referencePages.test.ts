@@ -15,6 +15,7 @@ import {
   navigateTo,
   pressButton,
   pressControl,
+  restartApp,
   selectSegment,
   suspendApp,
   tickRows,
@@ -182,7 +183,7 @@ describe("handover", () => {
 
 describe("protocols", () => {
   it("opens METHANE in three presses", async () => {
-    await pressControl(getControl("tab", "More"));
+    await navigateTo("More");
     await pressButton("Field Protocols", "METHANE");
     expect(getHeadings()[0]).toBe("METHANE");
   });
@@ -208,7 +209,17 @@ describe("protocols", () => {
       expect(getTickedNames()).toEqual([]);
     });
 
-    it("reopens on that pathway", async () => {
+    it("shows the Adult pathway as not started", async () => {
+      await selectSegment("Adult");
+      expect(screen.getByText("Not started")).toBeVisible();
+    });
+
+    it("reopens on the pathway of the latest tick", async () => {
+      await selectSegment("Adult");
+      await tickRows("Intoxication");
+      await selectSegment("Under 16");
+      await tickRows("Neck pain");
+      await restartApp(driver);
       await navigateTo("Cases", "C-spine clearance");
       expect(getControl("radio", "Under 16")).toBeChecked();
     });

@@ -12,10 +12,8 @@ import { MessageBar } from "../../components/common/MessageBar";
 import { RowGroup } from "../../components/common/RowGroup";
 import { SCREEN_PADDING } from "../../components/common/Screen";
 import { StackHeader } from "../../components/common/StackHeader";
-import { createActionProps } from "../../components/saved/accessibilityActions";
 import { NoteField } from "../../components/saved/NoteField";
 import { useNoteEditor } from "../../hooks/useNoteEditor";
-import { ASSISTED_UNDO_TIMEOUT_MS } from "../../stores/snackbarStore";
 import { SPACE } from "../../theme/metrics";
 import type { NoteDraft } from "../../types/userData";
 import { ScreenFrame } from "../shared/ScreenFrame";
@@ -23,22 +21,6 @@ import { LinkedPageRow } from "./LinkedPageRow";
 
 /** Room between the caret and the footer, in dp, for a field's error. */
 const CARET_CLEARANCE = 48;
-
-function DeleteNoteButton({ onDelete }: { onDelete(undoTimeoutMs?: number): void }): ReactElement {
-  const handleScreenReaderPress = (): void => onDelete(ASSISTED_UNDO_TIMEOUT_MS);
-
-  // VoiceOver calls onAccessibilityTap and TalkBack the "activate" action, instead of onPress.
-  return (
-    <IconButton
-      label="Delete note"
-      icon="trash-outline"
-      color="danger"
-      onPress={() => onDelete()}
-      onAccessibilityTap={handleScreenReaderPress}
-      {...createActionProps([{ name: "activate", label: "Delete", run: handleScreenReaderPress }])}
-    />
-  );
-}
 
 interface NoteFormProps {
   original: NoteDraft;
@@ -67,7 +49,16 @@ export function NoteForm({ original, isSaved }: NoteFormProps): ReactElement {
       header={
         <StackHeader
           title="Note"
-          actions={isSaved && <DeleteNoteButton onDelete={editor.deleteNote} />}
+          actions={
+            isSaved && (
+              <IconButton
+                label="Delete note"
+                icon="trash-outline"
+                color="danger"
+                onPress={editor.deleteNote}
+              />
+            )
+          }
         />
       }
       footer={footer}

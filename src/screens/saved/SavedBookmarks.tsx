@@ -5,7 +5,6 @@ import { EmptyState } from "../../components/common/EmptyState";
 import { BookmarkList } from "../../components/saved/BookmarkList";
 import { useAppStores } from "../../hooks/useAppStores";
 import { usePushScreen } from "../../hooks/usePushScreen";
-import { ASSISTED_UNDO_TIMEOUT_MS } from "../../stores/snackbarStore";
 
 export function SavedBookmarks(): ReactElement {
   const stores = useAppStores();
@@ -28,7 +27,6 @@ export function SavedBookmarks(): ReactElement {
       onOpen={(pageId) => pushScreen("Page", { pageId })}
       onMove={moveBookmark}
       onDelete={deleteBookmark}
-      onScreenReaderDelete={(pageId) => deleteBookmark(pageId, ASSISTED_UNDO_TIMEOUT_MS)}
     />
   );
 }

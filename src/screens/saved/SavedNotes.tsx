@@ -11,20 +11,14 @@ import { NoteRow } from "../../components/saved/NoteRow";
 import { SwipeToDelete } from "../../components/saved/SwipeToDelete";
 import { useAppStores } from "../../hooks/useAppStores";
 import { usePushScreen } from "../../hooks/usePushScreen";
-import { ASSISTED_UNDO_TIMEOUT_MS } from "../../stores/snackbarStore";
 import { SPACE } from "../../theme/metrics";
 import type { NoteSummary } from "../../types/userData";
 import { MISSING_PAGE_LABEL } from "../../utils/displayText";
 import { DraftList } from "../shared/DraftList";
 
-interface Deletion {
-  noteId: string;
-  undoTimeoutMs?: number;
-}
-
 interface SavedNoteProps {
   note: NoteSummary;
-  onDelete(deletion: Deletion): void;
+  onDelete(noteId: string): void;
 }
 
 const SavedNote = memo(function SavedNote({ note, onDelete }: SavedNoteProps): ReactElement {
@@ -34,12 +28,12 @@ const SavedNote = memo(function SavedNote({ note, onDelete }: SavedNoteProps): R
   const deleteAction = {
     name: "delete",
     label: "Delete",
-    run: () => onDelete({ noteId, undoTimeoutMs: ASSISTED_UNDO_TIMEOUT_MS }),
+    run: () => onDelete(noteId),
   };
 
   return (
     <SwipeToDelete
-      onDelete={() => onDelete({ noteId })}
+      onDelete={() => onDelete(noteId)}
       renderRow={(isSwiping) => (
         <NoteRow
           note={note}
@@ -54,12 +48,12 @@ const SavedNote = memo(function SavedNote({ note, onDelete }: SavedNoteProps): R
 
 export function SavedNotes(): ReactElement {
   const { summaries, drafts, deleteNote } = useStore(useAppStores().notes);
-  const [failedDeletion, setFailedDeletion] = useState<Deletion>();
+  const [failedNoteId, setFailedNoteId] = useState<string>();
 
   const handleDelete = useCallback(
-    (deletion: Deletion) => {
-      setFailedDeletion(undefined);
-      deleteNote(deletion.noteId, deletion.undoTimeoutMs).catch(() => setFailedDeletion(deletion));
+    (noteId: string) => {
+      setFailedNoteId(undefined);
+      deleteNote(noteId).catch(() => setFailedNoteId(noteId));
     },
     [deleteNote],
   );
@@ -89,11 +83,11 @@ export function SavedNotes(): ReactElement {
         windowSize={7}
         contentContainerStyle={SCREEN_PADDING}
       />
-      {failedDeletion && (
+      {failedNoteId && (
         <MessageBar
           tone="error"
           message="Couldn’t delete the note."
-          action={{ label: "Try again", onPress: () => handleDelete(failedDeletion) }}
+          action={{ label: "Try again", onPress: () => handleDelete(failedNoteId) }}
         />
       )}
     </>

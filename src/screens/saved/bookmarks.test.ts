@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
 import {
   advanceTimers,
@@ -62,7 +63,13 @@ it("restores only the second of two deletions", async () => {
   await swipeRowLeft("Fall");
   await swipeRowLeft("Burns");
   await pressButton("Undo");
-  expect([getBookmarkTitles(), queryButton("Undo")]).toEqual([["Chest pain", "Burns"], null]);
+  expect(getBookmarkTitles()).toEqual(["Chest pain", "Burns"]);
+});
+
+it("offers Undo only once", async () => {
+  await swipeRowLeft("Fall");
+  await pressButton("Undo");
+  expect(queryButton("Undo")).toBeNull();
 });
 
 it("withdraws Undo when the page is bookmarked again", async () => {
@@ -88,6 +95,7 @@ describe("with a screen reader", () => {
   });
 
   it("offers Undo for longer", async () => {
+    AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(true);
     await runAccessibilityAction("Fall", "delete");
     await advanceTimers(15_000);
     expect(screen.getByText("Undo")).toBeVisible();

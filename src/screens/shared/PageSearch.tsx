@@ -10,7 +10,7 @@ import { SearchResults } from "./SearchResults";
 interface PageSearchProps {
   label: string;
   pages: readonly Page[];
-  /** Shown while the query is blank. It stays mounted, so that clearing the query is instant. */
+  /** Shown while the query is blank. It is only hidden, so clearing the query renders no row. */
   children: ReactNode;
 }
 

@@ -1,6 +1,5 @@
 import { type ReactElement, useMemo, useState } from "react";
 
-import { ScreenScroll } from "../../components/common/Screen";
 import { SegmentedControl } from "../../components/common/SegmentedControl";
 import { TabHeader } from "../../components/common/TabHeader";
 import { TitledGroup } from "../../components/common/TitledGroup";
@@ -9,6 +8,7 @@ import { groupByCategory, groupByImplication } from "../../utils/pageGroups";
 import { PageList } from "../shared/PageList";
 import { PageSearch } from "../shared/PageSearch";
 import { ScreenFrame } from "../shared/ScreenFrame";
+import { TabScroll } from "../shared/TabScroll";
 
 const GROUPINGS = [
   { value: "region", label: "By region" },
@@ -25,7 +25,7 @@ export function SignsScreen(): ReactElement {
   return (
     <ScreenFrame isAboveTabBar header={<TabHeader title="Signs" />}>
       <PageSearch label="Search signs" pages={signs}>
-        <ScreenScroll>
+        <TabScroll>
           <SegmentedControl
             label="Group signs"
             segments={GROUPINGS}
@@ -41,7 +41,7 @@ export function SignsScreen(): ReactElement {
               />
             </TitledGroup>
           ))}
-        </ScreenScroll>
+        </TabScroll>
       </PageSearch>
     </ScreenFrame>
   );

@@ -2,8 +2,9 @@ import type { ReactElement } from "react";
 
 import { Button } from "../../components/common/Button";
 import { MessageScreen } from "../../components/common/MessageScreen";
-import { APP_NAME, APP_PURPOSE, Disclaimer } from "../../components/content/Disclaimer";
+import { Disclaimer } from "../../components/content/Disclaimer";
 import { useAppStores } from "../../hooks/useAppStores";
+import { APP_NAME, APP_PURPOSE } from "../../utils/appIdentity";
 
 export function NoticeScreen(): ReactElement {
   const { content, preferences } = useAppStores();
