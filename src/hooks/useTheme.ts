@@ -7,6 +7,8 @@ export interface Theme {
   palette: Palette;
   /** The in-app scale multiplied by the system font scale, capped at MAX_TEXT_SCALE. */
   textScale: number;
+  /** Buttons have room for an icon beside their label. */
+  isWide: boolean;
   /** Side-by-side controls must stack. */
   isNarrow: boolean;
   /** Pinned areas must scroll with the page. */

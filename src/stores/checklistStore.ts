@@ -2,11 +2,11 @@ import { randomUUID } from "expo-crypto";
 import { createStore, type StoreApi } from "zustand";
 
 import { writeSession } from "../services/sessionRecords";
-import type { SessionsByPageId } from "../types/userData";
+import type { ChecklistSession, SessionsByPageId } from "../types/userData";
 import {
   applyTick,
   createSession,
-  isSamePatientPromptDue,
+  isSessionIdle,
   removeExpiredSessions,
   replaceSession,
 } from "../utils/sessionRules";
@@ -16,6 +16,8 @@ export interface ChecklistState {
   sessions: SessionsByPageId;
   toggleTick(pageId: string, promptId: string): void;
   clearSession(pageId: string): void;
+  /** Puts back a cleared `session`, unless `pageId` has been ticked again since. */
+  restoreSession(pageId: string, session: ChecklistSession): void;
   clearAllSessions(): void;
   expireSessions(): void;
   /** Expires old sessions. Returns true if it raised "Same patient?" for an idle `pageId`. */
@@ -65,6 +67,8 @@ export function createChecklistStore(
 
       clearSession: (pageId) => saveSessions(replaceSession(get().sessions, pageId, undefined)),
 
+      restoreSession: (pageId, session) => saveSessions({ [pageId]: session, ...get().sessions }),
+
       clearAllSessions: () => saveSessions({}),
 
       expireSessions: () => saveSessions(getLiveSessions()),
@@ -74,7 +78,7 @@ export function createChecklistStore(
         const { sessions } = get();
         const session = sessions[pageId];
         if (!session || session.needsConfirmation) return false;
-        if (!isSamePatientPromptDue(session, Date.now())) return false;
+        if (!isSessionIdle(session, Date.now())) return false;
         // Viewing writes nothing. The flag is stored with the next tick, which resets the idle time.
         set({
           sessions: replaceSession(sessions, pageId, { ...session, needsConfirmation: true }),

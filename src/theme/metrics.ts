@@ -8,6 +8,9 @@ export const TARGET_SIZE = { control: 48, row: 56 } as const;
 /** Keeps lines readable on a tablet. */
 export const CONTENT_MAX_WIDTH = 640;
 
+/** From this window width, divided by the text scale, buttons show their icons. */
+export const WIDE_WIDTH = 370;
+
 /** Below this window width, divided by the text scale, side-by-side controls stack. */
 export const NARROW_WIDTH = 300;
 

@@ -10,6 +10,7 @@ const TEXT_PAIRS = [
   ["danger", "background"],
   ["danger", "card"],
   ["danger", "dangerTint"],
+  ["warning", "background"],
   ["warning", "warningTint"],
   ["onAccent", "accent"],
   ["onAccent", "danger"],

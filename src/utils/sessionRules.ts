@@ -10,7 +10,7 @@ function getIdleMs(session: ChecklistSession, now: number): number {
   return Math.abs(now - session.lastTouchedAt);
 }
 
-export function isSamePatientPromptDue(session: ChecklistSession, now: number): boolean {
+export function isSessionIdle(session: ChecklistSession, now: number): boolean {
   return getIdleMs(session, now) >= SAME_PATIENT_PROMPT_MS;
 }
 

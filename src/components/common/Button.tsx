@@ -33,7 +33,7 @@ export function Button({
   style,
   ...touchableProps
 }: ButtonProps): ReactElement {
-  const { palette, isNarrow, isShort } = useTheme();
+  const { palette, isWide, isShort } = useTheme();
   const colors = VARIANT_COLORS[variant];
 
   return (
@@ -47,7 +47,7 @@ export function Button({
       ]}
       {...touchableProps}
     >
-      {icon && !isNarrow && <Icon name={icon} color={colors.label} />}
+      {icon && isWide && <Icon name={icon} color={colors.label} />}
       <ThemedText
         variant={isCompact ? "control" : "strong"}
         color={colors.label}

@@ -6,7 +6,9 @@ import { CORNER, SPACE } from "../../theme/metrics";
 import { ThemedText } from "./ThemedText";
 import { Touchable } from "./Touchable";
 
-export interface Segment<Value> {
+const MAX_WRAPPED_SEGMENT_COUNT = 3;
+
+interface Segment<Value> {
   value: Value;
   label: string;
 }
@@ -27,6 +29,9 @@ export function SegmentedControl<Value>({
   onSelect,
 }: SegmentedControlProps<Value>): ReactElement {
   const { palette, isNarrow } = useTheme();
+  // Many short labels stay on one row, so that the text size control does not move as it is used.
+  const isDense = segments.length > MAX_WRAPPED_SEGMENT_COUNT;
+  const isWrapped = isNarrow && !isDense;
 
   return (
     <View style={styles.field}>
@@ -38,7 +43,7 @@ export function SegmentedControl<Value>({
       <View
         role="radiogroup"
         aria-label={label}
-        style={[styles.track, isNarrow && styles.wrapped, { backgroundColor: palette.raised }]}
+        style={[styles.track, isWrapped && styles.wrapped, { backgroundColor: palette.raised }]}
       >
         {segments.map((segment) => {
           const isSelected = segment.value === selectedValue;
@@ -51,12 +56,13 @@ export function SegmentedControl<Value>({
               onPress={() => onSelect(segment.value)}
               style={[
                 styles.segment,
-                isNarrow ? styles.fittedSegment : styles.equalSegment,
+                isWrapped ? styles.fittedSegment : styles.equalSegment,
                 isSelected && { backgroundColor: palette.accent },
               ]}
             >
               <ThemedText
                 variant="control"
+                maxScale={isDense ? 1.1 : undefined}
                 color={isSelected ? "onAccent" : "secondary"}
                 style={styles.label}
               >

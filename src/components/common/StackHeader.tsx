@@ -15,9 +15,9 @@ interface StackHeaderProps {
 
 export function StackHeader({ title, actions }: StackHeaderProps): ReactElement {
   const navigation = useNavigation();
-  const { isNarrow } = useTheme();
-  // Beside actions in a narrow window, the title stays small enough for its longest word to fit.
-  const maxScale = actions && isNarrow ? 0.9 : 1.3;
+  const { isWide } = useTheme();
+  // Beside actions with little room, the title stays small enough to fit on two lines.
+  const maxScale = actions && !isWide ? 0.9 : 1.3;
 
   function handleBack(): void {
     // The second press of a double tap arrives after this screen has lost focus.

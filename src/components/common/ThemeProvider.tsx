@@ -5,7 +5,7 @@ import { type ReactElement, type ReactNode, useEffect, useMemo } from "react";
 import { Appearance, useColorScheme, useWindowDimensions } from "react-native";
 
 import { type Theme, ThemeContext } from "../../hooks/useTheme";
-import { NARROW_WIDTH, SHORT_HEIGHT } from "../../theme/metrics";
+import { NARROW_WIDTH, SHORT_HEIGHT, WIDE_WIDTH } from "../../theme/metrics";
 import { PALETTES } from "../../theme/palettes";
 import { MAX_TEXT_SCALE } from "../../theme/textStyles";
 import type { ThemeChoice } from "../../types/userData";
@@ -26,11 +26,12 @@ export function ThemeProvider({
 
   const scheme = choice === "system" ? deviceScheme : choice;
   const textScale = Math.min(appTextScale * fontScale, MAX_TEXT_SCALE);
+  const isWide = width / textScale >= WIDE_WIDTH;
   const isNarrow = width / textScale < NARROW_WIDTH;
   const isShort = height / textScale < SHORT_HEIGHT;
   const theme = useMemo<Theme>(
-    () => ({ scheme, palette: PALETTES[scheme], textScale, isNarrow, isShort }),
-    [scheme, textScale, isNarrow, isShort],
+    () => ({ scheme, palette: PALETTES[scheme], textScale, isWide, isNarrow, isShort }),
+    [scheme, textScale, isWide, isNarrow, isShort],
   );
 
   // The keyboard and NavigationBar follow this override. react-native-web has no such method.

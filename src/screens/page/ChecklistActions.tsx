@@ -18,8 +18,17 @@ function FinishButton({ checklist: { page } }: ChecklistActionsProps): ReactElem
   const hasSession = useSession(page.id, (session) => session !== undefined);
 
   function handleFinish(): void {
-    checklists.getState().clearSession(page.id);
-    snackbar.getState().show({ text: "Finished. Ticks cleared." });
+    const { sessions, clearSession, restoreSession } = checklists.getState();
+    const session = sessions[page.id];
+    if (!session) return;
+    const hasOtherSessions = Object.keys(sessions).length > 1;
+    clearSession(page.id);
+    snackbar.getState().show({
+      text: hasOtherSessions
+        ? "Finished. Other pages still have ticks."
+        : "Finished. Ticks cleared.",
+      revert: () => restoreSession(page.id, session),
+    });
   }
 
   return (

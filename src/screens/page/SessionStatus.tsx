@@ -9,6 +9,7 @@ import { SPACE } from "../../theme/metrics";
 import { getTextMetrics } from "../../theme/textStyles";
 import { type Checklist, countProgress } from "../../utils/checklistProgress";
 import { formatClockTime, formatTimeAgo } from "../../utils/displayText";
+import { isSessionIdle } from "../../utils/sessionRules";
 
 interface SessionStatusProps {
   checklist: Checklist;
@@ -28,12 +29,17 @@ export function SessionStatus({ checklist, children }: SessionStatusProps): Reac
       ? `All ticked · started ${startTime}`
       : `Started ${startTime} · ${formatTimeAgo(session.startedAt, now)}`;
   });
+  // A page left open never asks "Same patient?", so its status stands out instead.
+  const isIdle = useSession(
+    checklist.page.id,
+    (session) => session !== undefined && isSessionIdle(session, now),
+  );
   const height = 2 * getTextMetrics("caption", textScale).lineHeight;
 
   return (
     <View style={[styles.line, !isNarrow && styles.sideBySide]}>
       <View style={[styles.status, !isNarrow && styles.fill, { height }]}>
-        <ThemedText variant="caption" color="secondary">
+        <ThemedText variant="caption" color={isIdle ? "warning" : "secondary"}>
           {status}
         </ThemedText>
       </View>

@@ -174,6 +174,30 @@ describe("handover", () => {
     expect(driver.select("SELECT state FROM checklist_sessions")).toEqual([{ state: "cleared" }]);
   });
 
+  it("restores the ticks when Finish is undone", async () => {
+    await tickRows("Identify");
+    await pressButton("Finish", "Undo");
+    expect(driver.select("SELECT prompt_id FROM ticks")).toEqual([
+      { prompt_id: "handover.identify" },
+    ]);
+  });
+
+  it("keeps newer ticks when Finish is undone", async () => {
+    await tickRows("Identify");
+    await pressButton("Finish");
+    await tickRows("Situation");
+    await pressButton("Undo");
+    expect(getTickedNames()).toEqual([expect.stringMatching(/^Situation/)]);
+  });
+
+  it("says on Finish that other pages still have ticks", async () => {
+    await tickRows("Identify");
+    await navigateTo("Cases", "Fall");
+    await tickRows("Head strike");
+    await navigateTo("More", "Handover", "Finish");
+    expect(screen.getByText("Finished. Other pages still have ticks.")).toBeVisible();
+  });
+
   it("asks about earlier ticks", async () => {
     await tickRows("Identify");
     await suspendApp(20 * MINUTE_MS);

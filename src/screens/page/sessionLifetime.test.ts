@@ -15,6 +15,7 @@ import {
   suspendApp,
   tickRows,
 } from "../../../test/support/app";
+import { PALETTES } from "../../theme/palettes";
 
 const SWEATING = "Sweating or pallor";
 const MEDICINES = "Medicines taken before arrival";
@@ -113,6 +114,20 @@ describe("Same patient?", () => {
     await advanceTimers(30 * MINUTE_MS);
     await tickRows(MEDICINES);
     expect(queryPrompt()).toBeNull();
+  });
+
+  it("leaves a page that stays open with a warning-coloured status", async () => {
+    await advanceTimers(20 * MINUTE_MS);
+    expect(screen.getByText("Started 02:14 · 20 min ago")).toHaveStyle({
+      color: PALETTES.dark.warning,
+    });
+  });
+
+  it("stays under the finger for the second tap of a double tap on Keep ticks", async () => {
+    await suspendApp(20 * MINUTE_MS);
+    await pressButton("Keep ticks");
+    await advanceTimers(150);
+    expect(queryPrompt()).toBeVisible();
   });
 
   it("stays through a further tick and a restart", async () => {
