@@ -1,6 +1,13 @@
 import { expect, test } from "@playwright/test";
 
-import { applyAppearance, getButton, launchApp, navigateTo, pressButton } from "./support/actions";
+import {
+  applyAppearance,
+  getAllRows,
+  getButton,
+  launchApp,
+  navigateTo,
+  pressButton,
+} from "./support/actions";
 import { findLayoutFaults } from "./support/layoutFaults";
 import { SCREEN_TOURS } from "./support/screenTour";
 
@@ -41,7 +48,7 @@ for (const { viewport, textSize } of DEVICES) {
     ]) {
       test(`no tick moves a row of ${route[1]}`, async ({ page }) => {
         await navigateTo(page, ...route);
-        for (const row of await page.getByRole("checkbox").all()) {
+        for (const row of await getAllRows(page)) {
           await row.scrollIntoViewIfNeeded();
           const originalBoxes = await getRowBoxes(page);
           await row.dispatchEvent("click");

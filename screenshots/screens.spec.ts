@@ -8,6 +8,7 @@ import {
   navigateTo,
   pressButton,
   restartApp,
+  selectSegment,
   tickRows,
 } from "../e2e/support/actions";
 import { executeSql } from "../e2e/support/harness";
@@ -50,12 +51,18 @@ async function tourStartup(page, visit) {
   await executeSql(
     page,
     `INSERT INTO note_drafts VALUES ('draft', 'fall', 'Prac tip', 'Ask how long on the floor.');
+     INSERT INTO bookmarks VALUES ('kept', 'fall', 0, 0), ('orphan', 'removed', 1, 0);
+     INSERT INTO notes VALUES ('orphan', 'removed', 1799500000000, 1799500000000, '', 'Revise this', 'Revise this');
      UPDATE content_items SET attributes = '{"related":["missing"]}' WHERE id = 'chest-pain'`,
   );
   await restartApp(page);
   await expect(getButton(page, "Chest pain")).toBeVisible();
   await visit("cases-draft");
-  await pressButton(page, "Chest pain");
+  await navigateTo(page, "More", "Saved");
+  await visit("saved-removed-page");
+  await selectSegment(page, "Notes");
+  await visit("notes-removed-page");
+  await navigateTo(page, "Cases", "Chest pain");
   await visit("fault-render");
 
   await executeSql(page, "UPDATE content_release SET version = '0'");

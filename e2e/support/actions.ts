@@ -22,6 +22,12 @@ export async function tickRows(page, indexes) {
   for (const index of indexes) await page.getByRole("checkbox").nth(index).click();
 }
 
+/** Returns every checkbox of the open page, once the page has rendered to its last line. */
+export async function getAllRows(page) {
+  await expect(page.getByRole("heading", { name: "Related pages" })).toBeAttached();
+  return page.getByRole("checkbox").all();
+}
+
 export async function launchApp(page) {
   await page.goto("/");
   await pressButton(page, "I understand");

@@ -7,6 +7,7 @@ import {
   bookmarkCases,
   dragBy,
   fillNote,
+  getAllRows,
   getButton,
   navigateTo,
   pressButton,
@@ -46,7 +47,7 @@ async function tourCases(page, visit) {
   await visit("case-same-patient");
 
   await navigateTo(page, "Cases", "Suicidal thoughts or self-harm");
-  await tickRows(page, Array(await page.getByRole("checkbox").count()).keys());
+  for (const row of await getAllRows(page)) await row.click();
   await visit("case-all-ticked");
   await page.getByText("Verify against your service").last().scrollIntoViewIfNeeded();
   await visit("case-footer");

@@ -62,7 +62,7 @@ export function SegmentedControl<Value>({
             >
               <ThemedText
                 variant="control"
-                maxScale={isDense ? 1.1 : undefined}
+                maxScale={isDense ? 1 : undefined}
                 color={isSelected ? "onAccent" : "secondary"}
                 style={styles.label}
               >

@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
     borderRadius: CORNER.full,
   },
   text: { flex: 1, justifyContent: "center" },
-  indented: { marginLeft: MARKER_SIZE + SPACE.md },
+  indented: { marginTop: 2, marginLeft: MARKER_SIZE + SPACE.md },
   tickBox: { height: MARKER_SIZE, justifyContent: "center" },
   nextTag: {
     position: "absolute",

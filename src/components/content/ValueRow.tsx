@@ -16,7 +16,9 @@ export function ValueRow({ label, value }: ValueRowProps): ReactElement {
   return (
     <View accessible style={[styles.row, isNarrow && styles.wrapped]}>
       <ThemedText style={styles.label}>{label}</ThemedText>
-      <ThemedText variant="strong">{value}</ThemedText>
+      <ThemedText variant="strong" style={styles.value}>
+        {value}
+      </ThemedText>
     </View>
   );
 }
@@ -25,7 +27,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
     alignItems: "center",
-    justifyContent: "space-between",
+
     columnGap: SPACE.md,
     minHeight: TARGET_SIZE.row,
     paddingHorizontal: SPACE.lg,
@@ -33,4 +35,5 @@ const styles = StyleSheet.create({
   },
   wrapped: { flexWrap: "wrap" },
   label: { flexShrink: 1 },
+  value: { marginLeft: "auto" },
 });

@@ -187,6 +187,13 @@ describe("Reset", () => {
     expect(getTickedNames()).toEqual([SWEATING]);
   });
 
+  it("closes its sheet on the Android back button", async () => {
+    await tickRows(SWEATING);
+    await pressButton("Reset");
+    fireEvent(screen.getByText("Reset ticks?"), "requestClose");
+    expect(screen.queryByText("Reset ticks?")).toBeNull();
+  });
+
   it("deletes the stored ticks", async () => {
     await tickRows(SWEATING);
     await pressButton("Reset", "Reset ticks");
