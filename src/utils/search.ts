@@ -13,6 +13,8 @@ import { normalizeSearchText, type SearchText } from "./searchText";
 /** No term comes near this length, so a longer query matches nothing. */
 const MAX_QUERY_LENGTH = 200;
 
+const RANKED_MATCHERS = [matchSameWords, matchSameLetters, matchPrefixes, matchSubstrings];
+
 interface Searchable {
   title: string;
   synonyms: readonly string[];
@@ -65,14 +67,19 @@ function collectResults<Item>(terms: readonly Term<Item>[]): SearchResult<Item>[
 export function searchItems<Item>(index: SearchIndex<Item>, text: string): SearchResult<Item>[] {
   if (text.trim().length > MAX_QUERY_LENGTH) return [];
   const query = normalizeSearchText(text);
-  if (query.words.length === 0) return [];
+  const [firstWord] = query.words;
+  if (firstWord === undefined) return [];
 
   const findTerms = (matcher: Matcher): Term<Item>[] =>
     index.filter((term) => matcher(query, term));
   const compareLongestFirst = (left: SearchText, right: SearchText): number =>
     right.joined.length - left.joined.length;
 
-  let terms = [matchSameWords, matchSameLetters, matchPrefixes, matchSubstrings].flatMap(findTerms);
+  // Every ranked match contains the first word, so one cheap pass discards most of the index.
+  const candidates = index.filter((term) => term.letters.includes(firstWord));
+  let terms = RANKED_MATCHERS.flatMap((matcher) =>
+    candidates.filter((term) => matcher(query, term)),
+  );
   if (terms.length === 0) terms = findTerms(matchWithTypos);
   if (terms.length === 0) terms = findTerms(matchContainedTerm).sort(compareLongestFirst);
   if (terms.length === 0) terms = findTerms(matchHalfOfWords);

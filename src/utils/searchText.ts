@@ -1,6 +1,8 @@
 export interface SearchText {
   words: string[];
-  /** The words without separators, so that "head ache" equals "headache". */
+  /** The words without separators or stemming. */
+  letters: string;
+  /** `letters`, stemmed, so that "head aches" equals "headache". */
   joined: string;
 }
 
@@ -19,7 +21,8 @@ export function normalizeSearchText(text: string): SearchText {
       .toLowerCase()
       .replaceAll("#", " fracture ")
       .match(/[a-z0-9]+/g) ?? [];
-  return { words: words.map(stemWord), joined: stemWord(words.join("")) };
+  const letters = words.join("");
+  return { words: words.map(stemWord), letters, joined: stemWord(letters) };
 }
 
 /** Whether `word` starts with `prefix` after one substitution, insertion, deletion or swap. */
