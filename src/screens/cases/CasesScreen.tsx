@@ -4,11 +4,11 @@ import { TabHeader } from "../../components/common/TabHeader";
 import { TitledGroup } from "../../components/common/TitledGroup";
 import { useAppStores } from "../../hooks/useAppStores";
 import { groupByCategory } from "../../utils/pageGroups";
-import { DraftList } from "../shared/DraftList";
-import { PageList } from "../shared/PageList";
-import { PageSearch } from "../shared/PageSearch";
-import { ScreenFrame } from "../shared/ScreenFrame";
-import { TabScroll } from "../shared/TabScroll";
+import { DraftList } from "../common/DraftList";
+import { PageList } from "../common/PageList";
+import { PageSearch } from "../common/PageSearch";
+import { ScreenFrame } from "../common/ScreenFrame";
+import { TabScroll } from "../common/TabScroll";
 import { InProgressList } from "./InProgressList";
 import { NewJobButton } from "./NewJobButton";
 

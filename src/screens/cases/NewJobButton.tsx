@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { Button } from "../../components/common/Button";
 import { useActivePageIds } from "../../hooks/useSession";
 import { CORNER } from "../../theme/metrics";
-import { ClearAllTicksSheet } from "../shared/ClearAllTicksSheet";
+import { ClearAllTicksSheet } from "../common/ClearAllTicksSheet";
 
 export function NewJobButton({ onStarted }: { onStarted(): void }): ReactElement | null {
   const hasTicks = useDeferredValue(useActivePageIds().length > 0);

@@ -11,9 +11,9 @@ import { LeadGrid } from "../../components/content/LeadGrid";
 import { useAppStores } from "../../hooks/useAppStores";
 import { usePushScreen } from "../../hooks/usePushScreen";
 import type { Page, Section } from "../../types/content";
-import { PageList } from "../shared/PageList";
-import { ScreenFrame } from "../shared/ScreenFrame";
-import { TabScroll } from "../shared/TabScroll";
+import { PageList } from "../common/PageList";
+import { ScreenFrame } from "../common/ScreenFrame";
+import { TabScroll } from "../common/TabScroll";
 
 function findLeadGrid(page: Page): Section | undefined {
   return page.sections.find((section) => section.layout === "lead-grid");

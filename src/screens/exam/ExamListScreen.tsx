@@ -3,9 +3,9 @@ import type { ReactElement } from "react";
 import { Footnote } from "../../components/common/Footnote";
 import { TabHeader } from "../../components/common/TabHeader";
 import { useAppStores } from "../../hooks/useAppStores";
-import { PageList } from "../shared/PageList";
-import { ScreenFrame } from "../shared/ScreenFrame";
-import { TabScroll } from "../shared/TabScroll";
+import { PageList } from "../common/PageList";
+import { ScreenFrame } from "../common/ScreenFrame";
+import { TabScroll } from "../common/TabScroll";
 
 export function ExamListScreen(): ReactElement {
   const { content } = useAppStores();

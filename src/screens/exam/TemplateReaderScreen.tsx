@@ -10,8 +10,8 @@ import { ThemedText } from "../../components/common/ThemedText";
 import { useTheme } from "../../hooks/useTheme";
 import { SPACE } from "../../theme/metrics";
 import type { StackScreenProps } from "../../types/routes";
-import { ScreenFrame } from "../shared/ScreenFrame";
-import { ScreenWakeLock } from "../shared/ScreenWakeLock";
+import { ScreenFrame } from "../common/ScreenFrame";
+import { ScreenWakeLock } from "../common/ScreenWakeLock";
 
 export function TemplateReaderScreen({
   route,

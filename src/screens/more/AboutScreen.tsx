@@ -11,7 +11,7 @@ import { ValueRow } from "../../components/content/ValueRow";
 import { useAppStores } from "../../hooks/useAppStores";
 import { APP_NAME, APP_PURPOSE } from "../../utils/appIdentity";
 import { formatIsoDate } from "../../utils/displayText";
-import { ScreenFrame } from "../shared/ScreenFrame";
+import { ScreenFrame } from "../common/ScreenFrame";
 
 export function AboutScreen(): ReactElement {
   const { content } = useAppStores();

@@ -7,7 +7,7 @@ import { TitledGroup } from "../../components/common/TitledGroup";
 import { useAppStores } from "../../hooks/useAppStores";
 import { useActivePageIds } from "../../hooks/useSession";
 import { formatCount } from "../../utils/displayText";
-import { ClearAllTicksSheet } from "../shared/ClearAllTicksSheet";
+import { ClearAllTicksSheet } from "../common/ClearAllTicksSheet";
 
 /** Stays open until the commit, and shows a failure above the button that retries. */
 function DeleteAllSheet({ onClose }: { onClose(): void }): ReactElement {

@@ -12,8 +12,8 @@ import { usePushScreen } from "../../hooks/usePushScreen";
 import { useTheme } from "../../hooks/useTheme";
 import { SPACE } from "../../theme/metrics";
 import { formatCount } from "../../utils/displayText";
-import { ScreenFrame } from "../shared/ScreenFrame";
-import { TabScroll } from "../shared/TabScroll";
+import { ScreenFrame } from "../common/ScreenFrame";
+import { TabScroll } from "../common/TabScroll";
 
 export function MoreScreen(): ReactElement {
   const { content, bookmarks, notes } = useAppStores();

@@ -13,7 +13,7 @@ import { TitledGroup } from "../../components/common/TitledGroup";
 import { TickBox } from "../../components/content/TickBox";
 import { useAppStores } from "../../hooks/useAppStores";
 import { SPACE } from "../../theme/metrics";
-import { ScreenFrame } from "../shared/ScreenFrame";
+import { ScreenFrame } from "../common/ScreenFrame";
 import { DataSettings } from "./DataSettings";
 
 const THEME_SEGMENTS = [

@@ -7,7 +7,7 @@ import { GuidanceFootnote } from "../../components/content/GuidanceFootnote";
 import { useAppStores } from "../../hooks/useAppStores";
 import type { Page } from "../../types/content";
 import { PAGE_KIND_LABELS } from "../../utils/displayText";
-import { PageRow } from "../shared/PageRow";
+import { PageRow } from "../common/PageRow";
 import { PageNotes } from "./PageNotes";
 
 /** The page's notes, related pages, source and the line on service guidance. */

@@ -4,8 +4,8 @@ import { ScreenScroll } from "../../components/common/Screen";
 import { StackHeader } from "../../components/common/StackHeader";
 import { GuidanceFootnote } from "../../components/content/GuidanceFootnote";
 import { useAppStores } from "../../hooks/useAppStores";
-import { PageList } from "../shared/PageList";
-import { ScreenFrame } from "../shared/ScreenFrame";
+import { PageList } from "../common/PageList";
+import { ScreenFrame } from "../common/ScreenFrame";
 
 export function ProtocolListScreen(): ReactElement {
   const { content } = useAppStores();

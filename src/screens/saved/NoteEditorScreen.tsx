@@ -7,7 +7,7 @@ import { useAppStores } from "../../hooks/useAppStores";
 import { useStoredNote } from "../../hooks/useStoredNote";
 import type { StackScreenProps } from "../../types/routes";
 import type { NoteDraft } from "../../types/userData";
-import { ScreenFrame } from "../shared/ScreenFrame";
+import { ScreenFrame } from "../common/ScreenFrame";
 import { NoteForm } from "./NoteForm";
 
 export function NoteEditorScreen({ route }: StackScreenProps<"NoteEditor">): ReactElement {

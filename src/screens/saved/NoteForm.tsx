@@ -16,7 +16,7 @@ import { NoteField } from "../../components/saved/NoteField";
 import { useNoteEditor } from "../../hooks/useNoteEditor";
 import { SPACE } from "../../theme/metrics";
 import type { NoteDraft } from "../../types/userData";
-import { ScreenFrame } from "../shared/ScreenFrame";
+import { ScreenFrame } from "../common/ScreenFrame";
 import { LinkedPageRow } from "./LinkedPageRow";
 
 /** Room between the caret and the footer, in dp, for a field's error. */

@@ -14,7 +14,7 @@ import { usePushScreen } from "../../hooks/usePushScreen";
 import { SPACE } from "../../theme/metrics";
 import type { NoteSummary } from "../../types/userData";
 import { MISSING_PAGE_LABEL } from "../../utils/displayText";
-import { DraftList } from "../shared/DraftList";
+import { DraftList } from "../common/DraftList";
 
 interface SavedNoteProps {
   note: NoteSummary;

@@ -7,7 +7,7 @@ import { SegmentedControl } from "../../components/common/SegmentedControl";
 import { StackHeader } from "../../components/common/StackHeader";
 import { useAppStores } from "../../hooks/useAppStores";
 import { usePushScreen } from "../../hooks/usePushScreen";
-import { ScreenFrame } from "../shared/ScreenFrame";
+import { ScreenFrame } from "../common/ScreenFrame";
 import { SavedBookmarks } from "./SavedBookmarks";
 import { SavedNotes } from "./SavedNotes";
 

@@ -5,10 +5,10 @@ import { TabHeader } from "../../components/common/TabHeader";
 import { TitledGroup } from "../../components/common/TitledGroup";
 import { useAppStores } from "../../hooks/useAppStores";
 import { groupByCategory, groupByImplication } from "../../utils/pageGroups";
-import { PageList } from "../shared/PageList";
-import { PageSearch } from "../shared/PageSearch";
-import { ScreenFrame } from "../shared/ScreenFrame";
-import { TabScroll } from "../shared/TabScroll";
+import { PageList } from "../common/PageList";
+import { PageSearch } from "../common/PageSearch";
+import { ScreenFrame } from "../common/ScreenFrame";
+import { TabScroll } from "../common/TabScroll";
 
 const GROUPINGS = [
   { value: "region", label: "By region" },
