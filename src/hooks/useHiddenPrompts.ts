@@ -23,8 +23,7 @@ export function useHiddenPrompts(pageId: string): HiddenPrompts {
   return {
     hiddenIds,
     toggleHidden() {
-      const tickedIds = checklists.getState().sessions[pageId]?.tickedIds ?? [];
-      setHiddenIds(hiddenIds ? undefined : tickedIds);
+      setHiddenIds(hiddenIds ? undefined : checklists.getState().getTickedIds(pageId));
     },
   };
 }

@@ -23,7 +23,7 @@ interface NoteEditor {
 export function useNoteEditor(original: NoteDraft): NoteEditor {
   const { notes, snackbar } = useAppStores();
   const navigation = useNavigation();
-  const draft = useStore(notes, (state) => state.drafts.find(({ id }) => id === original.id));
+  const draft = useStore(notes, (state) => state.findDraft(original.id));
   const initialText = draft ?? original;
   const { control, handleSubmit, formState } = useForm<NoteText>({
     defaultValues: { title: initialText.title, body: initialText.body },

@@ -1,18 +1,12 @@
-import { StackActions, useNavigation } from "@react-navigation/native";
-import { useCallback } from "react";
+import { StackActions } from "@react-navigation/native";
 
 import type { StackRoutes } from "../types/routes";
+import { useFocusedDispatch } from "./useFocusedDispatch";
 
 type PushScreen = <Name extends keyof StackRoutes>(name: Name, params?: StackRoutes[Name]) => void;
 
-/** Returns a stable function that opens a screen above the current one, once per double tap. */
+/** Returns a function that opens a screen above the current one. */
 export function usePushScreen(): PushScreen {
-  const navigation = useNavigation();
-
-  return useCallback(
-    (name, params) => {
-      if (navigation.isFocused()) navigation.dispatch(StackActions.push(name, params));
-    },
-    [navigation],
-  );
+  const dispatch = useFocusedDispatch();
+  return (name, params) => dispatch(StackActions.push(name, params));
 }

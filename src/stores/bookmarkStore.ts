@@ -40,7 +40,7 @@ export function createBookmarkStore(
 
     function saveBookmarkAt(bookmark: Bookmark, index: number): void {
       const bookmarks = getOtherBookmarks(bookmark.pageId);
-      bookmarks.splice(Math.max(index, 0), 0, bookmark);
+      bookmarks.splice(index, 0, bookmark);
       saveBookmarks(bookmarks);
     }
 

@@ -14,6 +14,7 @@ import type { PendingWrite, PendingWriteStore } from "./pendingWriteStore";
 
 export interface ChecklistState {
   sessions: SessionsByPageId;
+  getTickedIds(pageId: string): readonly string[];
   toggleTick(pageId: string, promptId: string): void;
   clearSession(pageId: string): void;
   /** Puts back a cleared `session`, unless `pageId` has been ticked again since. */
@@ -54,9 +55,11 @@ export function createChecklistStore(
     return {
       sessions: initialSessions,
 
+      getTickedIds: (pageId) => get().sessions[pageId]?.tickedIds ?? [],
+
       toggleTick(pageId, promptId) {
         // Read before expiry, so that the row ends opposite to what the user saw.
-        const wasTicked = get().sessions[pageId]?.tickedIds.includes(promptId) ?? false;
+        const wasTicked = get().getTickedIds(pageId).includes(promptId);
         const now = Date.now();
         const sessions = getLiveSessions();
         const session = sessions[pageId] ?? createSession(randomUUID(), now);

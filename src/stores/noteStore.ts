@@ -20,6 +20,7 @@ export interface NoteLists {
 }
 
 export interface NoteState extends NoteLists {
+  findDraft(noteId: string): NoteDraft | undefined;
   loadNote(noteId: string): Promise<Note>;
   /** Resolves after the commit. Saving the same `draft.id` again updates that note. */
   saveNote(draft: NoteDraft): Promise<void>;
@@ -45,9 +46,6 @@ export function createNoteStore(
   snackbar: SnackbarStore,
 ): NoteStore {
   return createStore<NoteState>((set, get) => {
-    const findDraft = (noteId: string): NoteDraft | undefined =>
-      get().drafts.find((draft) => draft.id === noteId);
-
     function submitWrite(key: string, run: PendingWrite["run"]): void {
       pendingWrites.getState().submit({ key, subject: "notes", run });
     }
@@ -71,6 +69,8 @@ export function createNoteStore(
 
     return {
       ...initialLists,
+
+      findDraft: (noteId) => get().drafts.find((draft) => draft.id === noteId),
 
       async loadNote(noteId) {
         // A note restored by Undo may still be a pending write.
@@ -98,7 +98,7 @@ export function createNoteStore(
           await deleteDraftRecord(connection, noteId);
           return storedNote;
         });
-        const draft = findDraft(noteId);
+        const draft = get().findDraft(noteId);
         pendingWrites.getState().cancel(getNoteKey(noteId));
         removeDraftFromState(noteId);
         set({ summaries: excludeId(get().summaries, noteId) });
@@ -114,7 +114,7 @@ export function createNoteStore(
       },
 
       deleteDraft(noteId) {
-        if (!findDraft(noteId)) return;
+        if (!get().findDraft(noteId)) return;
         set({ drafts: excludeId(get().drafts, noteId) });
         submitWrite(getDraftKey(noteId), (connection) => deleteDraftRecord(connection, noteId));
       },

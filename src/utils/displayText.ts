@@ -15,7 +15,7 @@ export const MISSING_PAGE_LABEL = "linked page no longer available";
 
 /** `noun` must form its plural with "s". */
 export function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${Math.abs(count) === 1 ? "" : "s"}`;
+  return `${count} ${noun}${count === 1 ? "" : "s"}`;
 }
 
 /** Joins `items` as "A, B and C". */
@@ -23,6 +23,11 @@ export function formatList(items: readonly string[]): string {
   return items.length > 1
     ? `${items.slice(0, -1).join(", ")} and ${items[items.length - 1]}`
     : items.join("");
+}
+
+/** Joins the `parts` that are present. The first must be the visible label. */
+export function formatAccessibleName(...parts: (string | undefined)[]): string {
+  return parts.filter(Boolean).join(", ");
 }
 
 export function formatPoints(points: number): string {

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import type { AccessibilityProps } from "react-native";
 
+import { formatAccessibleName } from "../../utils/displayText";
 import { Icon } from "./Icon";
 import { RowContent, type RowContentProps } from "./RowContent";
 import { Touchable } from "./Touchable";
@@ -22,7 +23,7 @@ export function LinkRow({
   trailing = <RowChevron />,
   ...content
 }: LinkRowProps): ReactElement {
-  const label = [content.title, content.subtitle, spokenDetail].filter(Boolean).join(", ");
+  const label = formatAccessibleName(content.title, content.subtitle, spokenDetail);
 
   return (
     <Touchable

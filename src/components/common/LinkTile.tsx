@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useTheme } from "../../hooks/useTheme";
 import { CORNER } from "../../theme/metrics";
 import type { ColorToken } from "../../theme/palettes";
+import { formatAccessibleName } from "../../utils/displayText";
 import type { IconName } from "./Icon";
 import { IconBadge } from "./IconBadge";
 import { Surface } from "./Surface";
@@ -24,7 +25,7 @@ export function LinkTile({ icon, hue, title, subtitle, onPress }: LinkTileProps)
 
   return (
     <Touchable
-      aria-label={[title, subtitle].filter(Boolean).join(", ")}
+      aria-label={formatAccessibleName(title, subtitle)}
       onPress={onPress}
       style={[styles.tile, !isNarrow && styles.equalWidth]}
     >

@@ -1,7 +1,8 @@
-import { useNavigation } from "@react-navigation/native";
+import { CommonActions } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useFocusedDispatch } from "../../hooks/useFocusedDispatch";
 import { useTheme } from "../../hooks/useTheme";
 import { SPACE, TARGET_SIZE } from "../../theme/metrics";
 import { IconButton } from "./IconButton";
@@ -14,19 +15,18 @@ interface StackHeaderProps {
 }
 
 export function StackHeader({ title, actions }: StackHeaderProps): ReactElement {
-  const navigation = useNavigation();
+  const dispatch = useFocusedDispatch();
   const { isWide } = useTheme();
   // Beside actions with little room, the title stays small enough to fit on two lines.
   const maxScale = actions && !isWide ? 0.9 : 1.3;
 
-  function handleBack(): void {
-    // The second press of a double tap arrives after this screen has lost focus.
-    if (navigation.isFocused()) navigation.goBack();
-  }
-
   return (
     <View style={styles.header}>
-      <IconButton label="Back" icon="chevron-back" onPress={handleBack} />
+      <IconButton
+        label="Back"
+        icon="chevron-back"
+        onPress={() => dispatch(CommonActions.goBack())}
+      />
       <View style={styles.title}>
         {title && (
           <ThemedText role="heading" variant="title" maxScale={maxScale}>

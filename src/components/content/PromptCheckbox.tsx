@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 
 import type { Prompt } from "../../types/content";
-import { formatPoints } from "../../utils/displayText";
+import { formatAccessibleName, formatPoints } from "../../utils/displayText";
 import { Touchable } from "../common/Touchable";
 
 export interface TickableProps {
@@ -28,13 +28,13 @@ export function PromptCheckbox({
   children,
 }: PromptCheckboxProps): ReactElement {
   const points = prompt.points === undefined ? undefined : formatPoints(prompt.points);
-  const labelParts = [prompt.text, points, prompt.details?.join(" "), spokenDetail];
+  const label = formatAccessibleName(prompt.text, points, prompt.details?.join(" "), spokenDetail);
 
   return (
     <Touchable
       role="checkbox"
       aria-checked={isTicked}
-      aria-label={labelParts.filter(Boolean).join(", ")}
+      aria-label={label}
       feedback="highlight"
       onPress={onToggle}
       style={style}

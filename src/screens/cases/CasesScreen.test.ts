@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import {
+  getButton,
   getButtonNames,
   getHeadings,
   HOUR_MS,
@@ -8,6 +9,7 @@ import {
   MINUTE_MS,
   navigateTo,
   pressButton,
+  pressControl,
   queryButton,
   shiftClock,
   suspendApp,
@@ -23,6 +25,14 @@ beforeEach(async () => {
 
 it("has no New job button without ticks", () => {
   expect(queryButton("New job")).toBeNull();
+});
+
+it("opens one page on a double tap", async () => {
+  const row = getButton("Fall");
+  await pressControl(row);
+  await pressControl(row);
+  await pressButton("Back");
+  expect(getHeadings()[0]).toBe("Cases");
 });
 
 describe("with ticks on two pages", () => {

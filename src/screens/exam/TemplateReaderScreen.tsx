@@ -1,3 +1,4 @@
+import { CommonActions } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
@@ -7,18 +8,17 @@ import { Footnote } from "../../components/common/Footnote";
 import { ScreenScroll } from "../../components/common/Screen";
 import { StackHeader } from "../../components/common/StackHeader";
 import { ThemedText } from "../../components/common/ThemedText";
+import { useFocusedDispatch } from "../../hooks/useFocusedDispatch";
 import { useTheme } from "../../hooks/useTheme";
 import { SPACE } from "../../theme/metrics";
 import type { StackScreenProps } from "../../types/routes";
 import { ScreenFrame } from "../common/ScreenFrame";
 import { ScreenWakeLock } from "../common/ScreenWakeLock";
 
-export function TemplateReaderScreen({
-  route,
-  navigation,
-}: StackScreenProps<"TemplateReader">): ReactElement {
+export function TemplateReaderScreen({ route }: StackScreenProps<"TemplateReader">): ReactElement {
   const { title, section } = route.params;
   const { isNarrow } = useTheme();
+  const dispatch = useFocusedDispatch();
 
   return (
     <ScreenFrame
@@ -28,7 +28,7 @@ export function TemplateReaderScreen({
           <Button
             label="Done"
             variant="secondary"
-            onPress={() => navigation.isFocused() && navigation.goBack()}
+            onPress={() => dispatch(CommonActions.goBack())}
           />
         </ActionBar>
       }

@@ -22,7 +22,7 @@ const CopyButton = memo(function CopyButton({
 
   function handleCopy(): Promise<void> {
     checklists.getState().expireSessions();
-    const tickedIds = checklists.getState().sessions[page.id]?.tickedIds ?? [];
+    const tickedIds = checklists.getState().getTickedIds(page.id);
     const copiedCount = getUntickedPrompts(sections, tickedIds).length;
     const text = formatUntickedText(page.title, sections, tickedIds);
     return copyText(text, `Copied ${formatCount(copiedCount, "item")}`);

@@ -30,10 +30,9 @@ export function PageScreen({ route }: StackScreenProps<"Page">): ReactElement {
   const { isShort, isNarrow } = useTheme();
   const page = content.getPage(route.params.pageId);
 
-  const [pathwayId, setPathwayId] = useState(() => {
-    const tickedIds = checklists.getState().sessions[page.id]?.tickedIds ?? [];
-    return getInitialPathwayId(page, tickedIds);
-  });
+  const [pathwayId, setPathwayId] = useState(() =>
+    getInitialPathwayId(page, checklists.getState().getTickedIds(page.id)),
+  );
   const checklist = useMemo(() => createChecklist(page, pathwayId), [page, pathwayId]);
   const { hiddenIds, toggleHidden } = useHiddenPrompts(page.id);
   const { scrollRef, ...scroll } = useSectionScroll(checklist.sections.map(({ id }) => id));

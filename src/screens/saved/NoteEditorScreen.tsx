@@ -15,7 +15,7 @@ export function NoteEditorScreen({ route }: StackScreenProps<"NoteEditor">): Rea
   // The id is fixed before the first save, so that saving twice writes one note.
   const [emptyNote] = useState((): NoteDraft => {
     const { noteId = randomUUID(), pageId } = route.params;
-    const draft = notes.getState().drafts.find(({ id }) => id === noteId);
+    const draft = notes.getState().findDraft(noteId);
     return { id: noteId, pageId: pageId ?? draft?.pageId ?? null, title: "", body: "" };
   });
   const [state, reload] = useStoredNote(emptyNote.id);
